@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { attendanceSchema } from './attendance.ts';
+import { expenseSchema } from './expense.ts';
+import { journalEntrySchema } from './journalEntry.ts';
+import { paymentSchema } from './payment.ts';
+
+export const syncQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+});
+
+/** The caller's records that changed after the request's cursor. */
+export const syncPageSchema = z.object({
+  attendances: z.array(attendanceSchema),
+  journalEntries: z.array(journalEntrySchema),
+  expenses: z.array(expenseSchema),
+  payments: z.array(paymentSchema),
+  deletedIds: z.array(z.string()),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+export type SyncPage = z.infer<typeof syncPageSchema>;
