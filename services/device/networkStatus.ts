@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export interface NetworkStatus {
+  /** Calls `listener` once the status is known and on each change. Returns the unsubscriber. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}
+
+/** Call once per process: `NetInfo.configure` removes existing listeners. */
+export function createNativeNetworkStatus(apiUrl: string): NetworkStatus {
+  // The default reachabilityUrl is a Google server.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, useNativeReachability: false });
+
+  return {
+    subscribe(listener) {
+      let wasOnline: boolean | undefined;
+      return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+        // isInternetReachable is null or undefined until the first /health response.
+        const isOnline = isConnected && isInternetReachable;
+        if (typeof isOnline !== 'boolean' || isOnline === wasOnline) return;
+        wasOnline = isOnline;
+        listener(isOnline);
+      });
+    },
+  };
+}
