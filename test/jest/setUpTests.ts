@@ -1,0 +1,3 @@
+import { runCleanUps } from '@/test/cleanUp';
+
+afterEach(runCleanUps);
