@@ -1,0 +1,21 @@
+import type { PermissionStatus } from '@/services/device/permissionStatus';
+
+/** A system permission: the prompt appears only while the status is undetermined. */
+export class FakePermission {
+  permission: PermissionStatus = 'granted';
+  /** The user's answer to the system prompt. */
+  promptResult: PermissionStatus = 'granted';
+  promptCount = 0;
+
+  getPermission(): Promise<PermissionStatus> {
+    return Promise.resolve(this.permission);
+  }
+
+  requestPermission(): Promise<PermissionStatus> {
+    if (this.permission === 'undetermined') {
+      this.promptCount += 1;
+      this.permission = this.promptResult;
+    }
+    return this.getPermission();
+  }
+}
