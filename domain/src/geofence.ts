@@ -42,6 +42,15 @@ export function isInsideFence(
   return distanceM <= geofenceM;
 }
 
+/** The first position is evaluated once, so that moving the site point changes no attendance. */
+export function resolveInsideFence(
+  stored: Pick<Attendance, 'inLat' | 'insideFence'> | undefined,
+  merged: Pick<Attendance, 'inLat' | 'inLng'>,
+  geofence: Geofence,
+): boolean {
+  return stored && stored.inLat !== null ? stored.insideFence : isInsideFence(merged, geofence);
+}
+
 /** A position is evidence only when it is not mocked and is accurate to within `geofenceM`. */
 export function isPositionUsable(position: Position, geofenceM: number): boolean {
   return !position.isMocked && position.accuracyM !== null && position.accuracyM <= geofenceM;

@@ -1,0 +1,23 @@
+import {
+  journalEntrySchema,
+  type JournalEntry,
+  type JournalEntryInput,
+} from '@harupum/domain/journalEntry';
+
+import { noContentSchema, type ApiClient } from '@/services/apiClient';
+
+export function putJournalEntry(
+  apiClient: ApiClient,
+  id: string,
+  input: JournalEntryInput,
+): Promise<JournalEntry> {
+  return apiClient.request(journalEntrySchema, {
+    method: 'PUT',
+    url: `/journal-entries/${id}`,
+    data: input,
+  });
+}
+
+export function deleteJournalEntry(apiClient: ApiClient, id: string): Promise<null> {
+  return apiClient.request(noContentSchema, { method: 'DELETE', url: `/journal-entries/${id}` });
+}

@@ -1,0 +1,42 @@
+import type { Attendance } from '@harupum/domain/attendance';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { sortBy } from 'es-toolkit';
+
+import { findRecord } from '@/store/sync/monthRecords';
+import type { MonthRecords } from '@/store/sync/records';
+import { selectMonths, selectRecords } from '@/store/sync/syncSelectors';
+import type { RootState } from '@/store/types';
+
+// Memoized per month, so that a write scans only the month that it changed.
+const listUnresolvedAttendances = weakMapMemoize((month: MonthRecords): Attendance[] =>
+  Object.values(month.attendances).filter(
+    ({ clockOutAt, autoClosed }) => clockOutAt === null || autoClosed,
+  ),
+);
+
+const selectUnresolvedAttendances = createSelector([selectMonths], (months): Attendance[] =>
+  sortBy(
+    Object.values(months).flatMap((month) => listUnresolvedAttendances(month)),
+    ['clockInAt'],
+  ),
+);
+
+/** There are several only while two phones' offline clock-ins have not both been sent. */
+export const selectOpenAttendances = createSelector(
+  [selectUnresolvedAttendances],
+  (attendances): Attendance[] => attendances.filter(({ clockOutAt }) => clockOutAt === null),
+);
+
+export function selectOpenAttendance(state: RootState): Attendance | undefined {
+  return selectOpenAttendances(state).at(-1);
+}
+
+/** The attendances that await the user's review, oldest first. */
+export const selectAutoClosedAttendances = createSelector(
+  [selectUnresolvedAttendances],
+  (attendances): Attendance[] => attendances.filter(({ autoClosed }) => autoClosed),
+);
+
+export function selectAttendance(state: RootState, id: string): Attendance | undefined {
+  return findRecord(selectRecords(state), 'attendances', id);
+}

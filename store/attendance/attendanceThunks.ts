@@ -1,0 +1,127 @@
+import {
+  autoCloseAttendance,
+  getAttendanceState,
+  isAutoCloseDue,
+  type Attendance,
+  type AttendanceState,
+} from '@harupum/domain/attendance';
+import { DomainError } from '@harupum/domain/errors';
+import { isPositionUsable } from '@harupum/domain/geofence';
+
+import {
+  selectAttendance,
+  selectOpenAttendance,
+  selectOpenAttendances,
+} from '@/store/attendance/attendanceSelectors';
+import { getAttendanceDayKey } from '@/store/journal/dayRecords';
+import { selectInitialWage, selectProject } from '@/store/projects/projectSelectors';
+import type { Mutation } from '@/store/sync/mutations';
+import { enqueueMutations } from '@/store/sync/queueThunks';
+import type { AppThunk, RootState } from '@/store/types';
+
+export function createSaveAttendanceMutation(
+  state: RootState,
+  id: string,
+  attendance: AttendanceState,
+): Mutation {
+  const initialWageKrw = selectInitialWage(state, attendance.projectId);
+  return {
+    type: 'saveAttendance',
+    payload: { id, input: { ...getAttendanceState(attendance), initialWageKrw } },
+  };
+}
+
+export function createDeleteAttendanceMutation(attendance: Attendance): Mutation {
+  return {
+    type: 'deleteAttendance',
+    payload: { id: attendance.id, dayKey: getAttendanceDayKey(attendance) },
+  };
+}
+
+function saveAttendance(id: string, attendance: AttendanceState): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(enqueueMutations([createSaveAttendanceMutation(getState(), id, attendance)]));
+}
+
+export function autoCloseDueAttendances(): AppThunk {
+  return async (dispatch, getState, { timeSource }) => {
+    for (const attendance of selectOpenAttendances(getState())) {
+      if (!isAutoCloseDue(attendance, timeSource.now())) continue;
+      await dispatch(saveAttendance(attendance.id, autoCloseAttendance(attendance)));
+    }
+  };
+}
+
+/** Stores the tap and resolves with the attendance's id. `recordClockInPosition` follows it. */
+export function clockIn(projectId: string): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { deviceServices, timeSource }) => {
+    const clockInAt = timeSource.now().toISOString();
+    await dispatch(autoCloseDueAttendances());
+    const openAttendance = selectOpenAttendance(getState());
+    if (openAttendance) {
+      throw new DomainError('attendance_already_open', `Attendance ${openAttendance.id} is open`);
+    }
+
+    const id = deviceServices.createId();
+    await dispatch(
+      saveAttendance(id, {
+        projectId,
+        clockInAt,
+        clockOutAt: null,
+        inLat: null,
+        inLng: null,
+        source: 'tap',
+        autoClosed: false,
+      }),
+    );
+    return id;
+  };
+}
+
+/** Adds the device's position to the attendance, unless it is unusable or the clock-in was cancelled. */
+export function recordClockInPosition(attendanceId: string): AppThunk {
+  return async (dispatch, getState, { deviceServices }) => {
+    const position = await deviceServices.location.getPosition();
+    const attendance = selectAttendance(getState(), attendanceId);
+    const project = attendance && selectProject(getState(), attendance.projectId);
+    if (!position || !project || !isPositionUsable(position, project.geofenceM)) return;
+
+    await dispatch(
+      saveAttendance(attendanceId, {
+        ...attendance,
+        inLat: position.latitude,
+        inLng: position.longitude,
+      }),
+    );
+  };
+}
+
+export function clockOut(attendance: Attendance): AppThunk {
+  return (dispatch, _getState, { timeSource }) => {
+    const now = timeSource.now();
+    if (isAutoCloseDue(attendance, now)) return dispatch(autoCloseDueAttendances());
+
+    // The device clock may have been set back since the clock-in.
+    const clockOutAt = new Date(
+      Math.max(now.getTime(), Date.parse(attendance.clockInAt)),
+    ).toISOString();
+    return dispatch(saveAttendance(attendance.id, { ...attendance, clockOutAt }));
+  };
+}
+
+export function cancelAttendance(attendance: Attendance): AppThunk {
+  return enqueueMutations([createDeleteAttendanceMutation(attendance)]);
+}
+
+/** Confirms or corrects the times of `attendance`, which clears its auto-close flag. */
+export function saveAttendanceTimes(
+  attendance: Attendance,
+  times: { clockInAt: string; clockOutAt: string },
+): AppThunk {
+  return saveAttendance(attendance.id, {
+    ...attendance,
+    ...times,
+    source: 'manual',
+    autoClosed: false,
+  });
+}

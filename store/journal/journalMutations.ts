@@ -1,0 +1,35 @@
+import {
+  applyEntryChanges,
+  resetEntry,
+  type JournalEntryInput,
+} from '@harupum/domain/journalEntry';
+
+import { deleteJournalEntry, putJournalEntry } from '@/services/journalEntryService';
+import { getDayRecords, pruneEntry, upsertEntry, type DayKey } from '@/store/journal/dayRecords';
+import { putRecord } from '@/store/sync/monthRecords';
+import type { MutationHandlers } from '@/store/sync/mutationHandlers';
+
+export interface JournalPayloads {
+  saveEntry: { id: string; input: JournalEntryInput };
+  deleteEntry: { id: string; dayKey: DayKey };
+}
+
+export const journalMutations: MutationHandlers<JournalPayloads> = {
+  saveEntry: {
+    applyChange(records, { input }, { userId }) {
+      const entry = upsertEntry(records, { ...input, userId }, input.initialWageKrw);
+      putRecord(records, 'journalEntries', applyEntryChanges(entry, input));
+    },
+    sendRequest: (apiClient, { id, input }) => putJournalEntry(apiClient, id, input),
+  },
+  deleteEntry: {
+    applyChange(records, { dayKey }) {
+      const { entry, attendances } = getDayRecords(records, dayKey);
+      if (!entry) return;
+      // The entry remains when another phone has added records to its day.
+      putRecord(records, 'journalEntries', resetEntry(entry, attendances));
+      pruneEntry(records, dayKey);
+    },
+    sendRequest: (apiClient, { id }) => deleteJournalEntry(apiClient, id),
+  },
+};

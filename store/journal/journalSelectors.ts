@@ -1,0 +1,57 @@
+import type { JournalEntry } from '@harupum/domain/journalEntry';
+import { getPeriod } from '@harupum/domain/time';
+import { calculateTotals, type Totals } from '@harupum/domain/totals';
+import { createSelector } from '@reduxjs/toolkit';
+import { orderBy } from 'es-toolkit';
+
+import { filterDayRecords, type DayRecords } from '@/store/journal/dayRecords';
+import { selectMonth } from '@/store/sync/syncSelectors';
+import type { RootState } from '@/store/types';
+
+function selectProjectIdArgument(
+  _state: RootState,
+  _period: string,
+  projectId?: string,
+): string | undefined {
+  return projectId;
+}
+
+function filterByProject<Item extends { projectId: string }>(
+  itemsById: Record<string, Item>,
+  projectId: string | undefined,
+): Item[] {
+  return Object.values(itemsById).filter(
+    (item) => projectId === undefined || item.projectId === projectId,
+  );
+}
+
+/** Arguments: `period`, and `projectId` to select one project. Latest date first. */
+export const selectMonthEntries = createSelector(
+  [selectMonth, selectProjectIdArgument],
+  (month, projectId): JournalEntry[] =>
+    orderBy(
+      filterByProject(month.journalEntries, projectId),
+      ['date', 'projectId'],
+      ['desc', 'asc'],
+    ),
+);
+
+/** Arguments: `period`, and `projectId` to select one project. */
+export const selectMonthTotals = createSelector(
+  [selectMonth, selectProjectIdArgument],
+  (month, projectId): Totals =>
+    calculateTotals(
+      filterByProject(month.journalEntries, projectId),
+      filterByProject(month.expenses, projectId),
+    ),
+);
+
+/** Arguments: `projectId` and `date`. */
+export const selectDayRecords = createSelector(
+  [
+    (state: RootState, _projectId: string, date: string) => selectMonth(state, getPeriod(date)),
+    (_state: RootState, projectId: string) => projectId,
+    (_state: RootState, _projectId: string, date: string) => date,
+  ],
+  (month, projectId, date): DayRecords => filterDayRecords(month, { projectId, date }),
+);

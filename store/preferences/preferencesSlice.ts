@@ -1,0 +1,36 @@
+import type { Language } from '@harupum/domain/account';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { sessionLoaded } from '@/store/session/sessionActions';
+
+/** A user's choices on this phone. They are not sent to the server. */
+export interface Preferences {
+  lastProjectId: string | null;
+  /** Null follows the phone's language. */
+  language: Language | null;
+  isLocationExplained: boolean;
+}
+
+const initialState: Preferences = {
+  lastProjectId: null,
+  language: null,
+  isLocationExplained: false,
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (state, action: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionLoaded, (_state, action) => ({
+      ...initialState,
+      ...action.payload.preferences,
+    })),
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;

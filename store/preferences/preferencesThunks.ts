@@ -1,0 +1,10 @@
+import { preferencesChanged, type Preferences } from '@/store/preferences/preferencesSlice';
+import { getUserStorage } from '@/store/storage/getUserStorage';
+import type { AppThunk } from '@/store/types';
+
+export function savePreferences(changes: Partial<Preferences>): AppThunk {
+  return async (dispatch, getState, dependencies) => {
+    dispatch(preferencesChanged(changes));
+    await getUserStorage(getState(), dependencies).preferences.writeValue(getState().preferences);
+  };
+}

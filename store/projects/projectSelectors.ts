@@ -1,0 +1,42 @@
+import { resolveWage } from '@harupum/domain/journalEntry';
+import { isActiveProject, type Project } from '@harupum/domain/project';
+import { createSelector } from '@reduxjs/toolkit';
+import { orderBy } from 'es-toolkit';
+
+import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
+import { selectRecords } from '@/store/sync/syncSelectors';
+import type { RootState } from '@/store/types';
+
+/** Every project of the user, archived and former ones included, most recently joined first. */
+export const selectProjects = createSelector(
+  [(state: RootState) => selectRecords(state).projects],
+  (projects): Project[] => orderBy(projects, ['joinedAt', 'id'], ['desc', 'asc']),
+);
+
+export const selectActiveProjects = createSelector([selectProjects], (projects): Project[] =>
+  projects.filter(isActiveProject),
+);
+
+export function selectProject(state: RootState, projectId: string): Project | undefined {
+  return selectProjects(state).find((project) => project.id === projectId);
+}
+
+/** Returns Home's project: the one with the open attendance, else the last one used. */
+export function selectCurrentProject(state: RootState): Project | undefined {
+  const openAttendance = selectOpenAttendance(state);
+  const clockedInProject = openAttendance && selectProject(state, openAttendance.projectId);
+  const activeProjects = selectActiveProjects(state);
+  const lastProject = activeProjects.find(({ id }) => id === state.preferences.lastProjectId);
+  return clockedInProject ?? lastProject ?? activeProjects[0];
+}
+
+/** Returns the wage that a new entry of `project` copies. */
+export function selectProjectWage(_state: RootState, project: Project): number {
+  return resolveWage({ defaultWageKrw: project.defaultWageKrw });
+}
+
+/** Returns the `initialWageKrw` of a request that can create an entry. */
+export function selectInitialWage(state: RootState, projectId: string): number | undefined {
+  const project = selectProject(state, projectId);
+  return project && selectProjectWage(state, project);
+}

@@ -1,0 +1,41 @@
+import type { ApiClient } from '@/services/apiClient';
+import { accountMutations, type AccountPayloads } from '@/store/account/accountMutations';
+import {
+  attendanceMutations,
+  type AttendancePayloads,
+} from '@/store/attendance/attendanceMutations';
+import { journalMutations, type JournalPayloads } from '@/store/journal/journalMutations';
+import { projectMutations, type ProjectPayloads } from '@/store/projects/projectMutations';
+import type { MutationContext, MutationHandlers } from '@/store/sync/mutationHandlers';
+import type { Records } from '@/store/sync/records';
+
+// Mutation types and payloads are stored on the phone: renaming one needs a storage migration.
+type Payloads = AccountPayloads & AttendancePayloads & JournalPayloads & ProjectPayloads;
+
+const handlers: MutationHandlers<Payloads> = {
+  ...accountMutations,
+  ...attendanceMutations,
+  ...journalMutations,
+  ...projectMutations,
+};
+
+export type MutationType = keyof Payloads;
+
+export type Mutation<Types extends MutationType = MutationType> = {
+  [Type in Types]: { type: Type; payload: Payloads[Type] };
+}[Types];
+
+export function applyMutation<Type extends MutationType>(
+  records: Records,
+  mutation: Mutation<Type>,
+  context: MutationContext,
+): void {
+  handlers[mutation.type].applyChange(records, mutation.payload, context);
+}
+
+export function sendMutation<Type extends MutationType>(
+  apiClient: ApiClient,
+  mutation: Mutation<Type>,
+): Promise<unknown> {
+  return handlers[mutation.type].sendRequest(apiClient, mutation.payload);
+}

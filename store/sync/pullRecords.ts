@@ -1,0 +1,50 @@
+import type { SyncPage } from '@harupum/domain/sync';
+import { isEqual, pick } from 'es-toolkit';
+
+import { fetchSyncPage } from '@/services/syncService';
+import { getUserStorage } from '@/store/storage/getUserStorage';
+import type { UserStorage } from '@/store/storage/userStorage';
+import { applySyncPage } from '@/store/sync/applySyncPage';
+import { recordsPulled } from '@/store/sync/confirmedRecordsSlice';
+import { fetchLists } from '@/store/sync/fetchLists';
+import { LIST_NAMES, type Lists, type Records } from '@/store/sync/records';
+import type { AppThunk } from '@/store/types';
+
+/** A list that did not change keeps its identity, so it is neither stored nor rendered again. */
+function applyLists(records: Records, lists: Lists): Records {
+  const changedNames = LIST_NAMES.filter((name) => !isEqual(records[name], lists[name]));
+  return changedNames.length === 0 ? records : { ...records, ...pick(lists, changedNames) };
+}
+
+async function writeChangedRecords(
+  storage: UserStorage,
+  previous: Records,
+  next: Records,
+): Promise<void> {
+  for (const name of LIST_NAMES) {
+    if (next[name] !== previous[name]) await storage.lists.writeValue(name, pick(next, [name]));
+  }
+  for (const [period, month] of Object.entries(next.months)) {
+    if (month !== previous.months[period]) await storage.months.writeValue(period, month);
+  }
+}
+
+/** Brings `confirmedRecords` up to date with the server, on disk first and then in memory. */
+export function pullRecords(): AppThunk {
+  return async (dispatch, getState, dependencies) => {
+    const storage = getUserStorage(getState(), dependencies);
+    const lists = await fetchLists(dependencies.apiClient);
+
+    let page: SyncPage;
+    do {
+      const { confirmedRecords, sync } = getState();
+      page = await fetchSyncPage(dependencies.apiClient, sync.cursor);
+      const records = applySyncPage(applyLists(confirmedRecords, lists), page);
+
+      // The cursor is written last: if the app is ended before that, the page is pulled again.
+      await writeChangedRecords(storage, confirmedRecords, records);
+      if (page.cursor !== sync.cursor) await storage.cursor.writeValue(page.cursor);
+      dispatch(recordsPulled({ records, cursor: page.cursor }));
+    } while (page.hasMore);
+  };
+}

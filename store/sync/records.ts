@@ -1,0 +1,39 @@
+import type { User } from '@harupum/domain/account';
+import type { Attendance } from '@harupum/domain/attendance';
+import type { Expense } from '@harupum/domain/expense';
+import type { JournalEntry } from '@harupum/domain/journalEntry';
+import type { Payment } from '@harupum/domain/payment';
+import type { Project } from '@harupum/domain/project';
+
+/** The record type of each resource that `GET /sync` replicates. */
+export interface ReplicatedRecords {
+  attendances: Attendance;
+  journalEntries: JournalEntry;
+  expenses: Expense;
+  payments: Payment;
+}
+export type ReplicatedResource = keyof ReplicatedRecords;
+
+/** One month of replicated records, by resource and id. */
+export type MonthRecords = {
+  [Resource in ReplicatedResource]: Record<string, ReplicatedRecords[Resource]>;
+};
+
+/** The resources that each sync refetches whole. */
+export interface Lists {
+  account: User | null;
+  projects: Project[];
+}
+export type ListName = keyof Lists;
+
+export const EMPTY_LISTS: Lists = {
+  account: null,
+  projects: [],
+};
+
+export const LIST_NAMES = Object.keys(EMPTY_LISTS) as ListName[];
+
+export interface Records extends Lists {
+  /** By period. A write replaces only its own month, so its cost is independent of history. */
+  months: Record<string, MonthRecords>;
+}
