@@ -31,7 +31,7 @@ function createProject(displayName, preset, testMatch) {
       '/node_modules/',
       '<rootDir>/(benchmarks|domain|scripts|server)/',
       '<rootDir>/dev/(?!preview/)',
-      '<rootDir>/test/(browser|contract|network|server)/',
+      '<rootDir>/test/(browser|server)/',
     ],
     modulePathIgnorePatterns: ['<rootDir>/(\\.cache|data|dist)/'],
     resolver: 'react-native-reanimated/jest/resolver',

@@ -11,3 +11,8 @@ jest.mock(
 );
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// Animations end at once.
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));

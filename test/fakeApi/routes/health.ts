@@ -1,0 +1,5 @@
+import type { FakeRoutes } from '../fakeRoute';
+
+export const routes: FakeRoutes = {
+  '* /health': () => undefined,
+};
