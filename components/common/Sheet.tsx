@@ -1,0 +1,129 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Column';
+import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Row';
+import { Toaster } from '@/components/common/Toaster';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
+
+const SLIDE_DISTANCE = 240;
+const SLIDE_DURATION_MS = 220;
+
+interface SheetPanelProps {
+  title: string;
+  /** Called by the close button, a tap on the scrim and Android's back button. */
+  onClose: () => void;
+  children?: ReactNode;
+  /** The primary action, pinned above the home indicator and the keyboard. */
+  footer?: ReactNode;
+}
+
+interface SheetProps extends SheetPanelProps {
+  /** Omit when the parent mounts the sheet only while it is open. */
+  visible?: boolean;
+}
+
+/** A sheet that opens over another must be its descendant: iOS cannot present sibling modals. */
+export function Sheet({ visible = true, ...panelProps }: SheetProps) {
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panelProps.title}
+      onRequestClose={() => panelProps.onClose()}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <SheetPanel {...panelProps} />
+        <Toaster />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetPanel({ title, onClose, children, footer }: SheetPanelProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const translateY = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+
+  useEffect(() => {
+    translateY.set(
+      withTiming(0, { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }),
+    );
+  }, [translateY]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={[styles.container, { minHeight: insets.top + spacing.lg }]}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, slideStyle]}
+      >
+        <Row justify="space-between" style={styles.header}>
+          <AppText variant="heading" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label={t('close')} tone="neutral" onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  container: { flex: 1 },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingTop: spacing.lg, paddingLeft: spacing.xl, paddingRight: spacing.md },
+  body: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import { useEffect, useId, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { Toaster as SonnerToaster } from 'sonner-native';
+
+import { Icon } from '@/components/common/Icon';
+import { colors, radii, typography } from '@/constants/theme';
+
+const TOAST_DURATION_MS = 4000;
+
+let mountedToasterIds: string[] = [];
+const listeners = new Set<() => void>();
+
+function setMountedToasterIds(ids: string[]): void {
+  mountedToasterIds = ids;
+  listeners.forEach((listener) => listener());
+}
+
+function addListener(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function useIsTopmostToaster(): boolean {
+  const id = useId();
+
+  useEffect(() => {
+    setMountedToasterIds([id, ...mountedToasterIds]);
+    return () => setMountedToasterIds(mountedToasterIds.filter((otherId) => otherId !== id));
+  }, [id]);
+
+  return useSyncExternalStore(addListener, () => mountedToasterIds[0] === id);
+}
+
+/**
+ * Displays sonner-native's toasts. A native modal covers the root view, so each modal mounts its
+ * own `Toaster`, and only the one that was mounted last renders.
+ */
+export function Toaster() {
+  const isTopmost = useIsTopmostToaster();
+  if (!isTopmost) return null;
+
+  return (
+    <SonnerToaster
+      theme="light"
+      position="top-center"
+      duration={TOAST_DURATION_MS}
+      visibleToasts={1}
+      fullWindowOverlay={false}
+      icons={{
+        success: <Icon name="checkmark-circle" color={colors.success.border} />,
+        error: <Icon name="alert-circle" color={colors.danger.border} />,
+        warning: <Icon name="warning" color={colors.warning.border} />,
+        info: <Icon name="information-circle" color={colors.primary.border} />,
+      }}
+      toastOptions={{
+        style: styles.toast,
+        titleStyle: styles.title,
+        descriptionStyle: styles.description,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { borderRadius: radii.md, backgroundColor: colors.text },
+  title: { ...typography.bodyBold, fontWeight: 'normal', color: colors.textInverse },
+  description: { ...typography.caption, color: colors.textInverseSecondary },
+});

@@ -1,0 +1,39 @@
+import { isEqual } from 'es-toolkit';
+import { usePreventRemove } from 'expo-router';
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DiscardChangesSheet } from '@/components/common/form/DiscardChangesSheet';
+
+interface DiscardChangesGuardProps {
+  /** Set before leaving for a reason other than a submit, such as deleting the record. */
+  disabled?: boolean;
+}
+
+/** Asks before the user leaves a screen whose `useSchemaForm` has unsubmitted edits. */
+export function DiscardChangesGuard({ disabled = false }: DiscardChangesGuardProps) {
+  const form = useFormikContext();
+  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const hasUnsavedChanges = form.dirty && !form.isSubmitting && !isEqual(form.values, form.status);
+
+  usePreventRemove(hasUnsavedChanges && !isDiscarded && !disabled, ({ repeat }) => {
+    Keyboard.dismiss();
+    setBlockedNavigation({ repeat });
+  });
+
+  function discardChanges(): void {
+    setIsDiscarded(true);
+    setBlockedNavigation(null);
+    blockedNavigation?.repeat();
+  }
+
+  return (
+    <DiscardChangesSheet
+      visible={blockedNavigation !== null}
+      onDiscard={discardChanges}
+      onClose={() => setBlockedNavigation(null)}
+    />
+  );
+}
