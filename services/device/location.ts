@@ -3,11 +3,9 @@ import { MS_PER_SECOND } from '@harupum/domain/time';
 import { withTimeout } from 'es-toolkit';
 import * as Location from 'expo-location';
 
-import type { PermissionStatus } from './permissionStatus';
+import type { Permission, PermissionStatus } from './permission';
 
-export interface LocationService {
-  getPermission: () => Promise<PermissionStatus>;
-  requestPermission: () => Promise<PermissionStatus>;
+export interface LocationService extends Permission {
   /** Resolves to null without permission, after an error, or after the timeout. Never prompts. */
   getPosition: () => Promise<Position | null>;
 }

@@ -1,7 +1,7 @@
-import type { PermissionStatus } from '@/services/device/permissionStatus';
+import type { Permission, PermissionStatus } from '@/services/device/permission';
 
 /** A system permission: the prompt appears only while the status is undetermined. */
-export class FakePermission {
+export class FakePermission implements Permission {
   permission: PermissionStatus = 'granted';
   /** The user's answer to the system prompt. */
   promptResult: PermissionStatus = 'granted';

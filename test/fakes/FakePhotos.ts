@@ -1,0 +1,37 @@
+import type { Photos } from '@/services/device/photos';
+
+import type { FakeDisk } from './FakeDisk';
+
+/** A grey JPEG of 8 x 6 px, which the real server accepts. */
+export const TEST_JPEG = Buffer.from(
+  '/9j/2wBDAP//////////////////////////////////////////////////////////////////////////////////////2wBDAf//////////////////////////////////////////////////////////////////////////////////////wAARCAAGAAgDASIAAhEBAxEB/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/xAAUAQEAAAAAAAAAAAAAAAAAAAAA/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AAA//2Q==',
+  'base64',
+);
+
+export class FakePhotos implements Photos {
+  /** The contents of the files that the user selects in the gallery. Empty means cancelled. */
+  gallerySelection: Buffer[] = [TEST_JPEG];
+  /** The selection that Android delivers after it ended the app. */
+  pendingSelection: Buffer[] = [];
+
+  constructor(private readonly disk: FakeDisk) {}
+
+  async pickFromGallery(maxCount: number): Promise<string[]> {
+    return this.createCacheFiles(this.gallerySelection.slice(0, maxCount));
+  }
+
+  async getPendingSelection(): Promise<string[]> {
+    return this.createCacheFiles(this.pendingSelection.splice(0));
+  }
+
+  /** Copies a JPEG unchanged, and rejects any other content as undecodable. */
+  async resizePhoto(uri: string): Promise<string> {
+    const content = this.disk.readFile(uri);
+    if (content.toString('hex', 0, 2) !== 'ffd8') throw new Error(`Cannot decode image: ${uri}`);
+    return this.disk.createCacheFile(content);
+  }
+
+  private createCacheFiles(contents: Buffer[]): string[] {
+    return contents.map((content) => this.disk.createCacheFile(content));
+  }
+}
