@@ -1,0 +1,5 @@
+import { SignInFlow } from '@/components/auth/SignInFlow';
+
+export default function SignInScreen() {
+  return <SignInFlow />;
+}
