@@ -25,8 +25,8 @@ export interface ApiResponse {
 export interface ApiClient {
   /** Rejects with an ApiError or a ConnectionError. */
   request<Body>(responseSchema: z.ZodType<Body>, request: ApiRequest): Promise<Body>;
-  /** Returns the URL and headers for a transfer that does not use axios, such as an image. */
-  getRequestSource(path: string): { uri: string; headers: Record<string, string> };
+  /** Returns the absolute URL of `path`, for a transfer that does not use axios. */
+  getUrl(path: string): string;
   abortRequests(): void;
 }
 
@@ -92,10 +92,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         throw error;
       }
     },
-    getRequestSource: (path) => ({
-      uri: axiosInstance.getUri({ url: path }),
-      headers: getHeaders(),
-    }),
+    getUrl: (path) => axiosInstance.getUri({ url: path }),
     abortRequests() {
       abortController.abort();
       abortController = new AbortController();

@@ -89,6 +89,8 @@ export function signOut(): AppThunk {
       await createUserIdStorage(deviceServices.keyValueStore).writeValue(null);
       await deviceServices.tokenStore.deleteToken();
       await removeUserStorage(deviceServices.keyValueStore, userId);
+      await deviceServices.fileStore.removeUserFiles(userId);
+      await deviceServices.notifications.clearNotifications();
     });
   };
 }
