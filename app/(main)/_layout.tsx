@@ -1,0 +1,14 @@
+import { Stack } from 'expo-router';
+
+import { useAutoClose } from '@/hooks/useAutoClose';
+import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+
+// A screen that a link or a notification opens has the tabs below it, so Back leads to Home.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout() {
+  useSyncTriggers();
+  useAutoClose();
+
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,35 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { Toaster } from '@/components/common/Toaster';
+import { useAppStart } from '@/hooks/useAppStart';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectHasProfile } from '@/store/account/accountSelectors';
+import { selectIsSignedIn } from '@/store/session/sessionSelectors';
+
+export { ErrorBoundary } from '@/components/common/ErrorBoundary';
+
+export default function RootLayout() {
+  const isReady = useAppStart();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const hasProfile = useAppSelector(selectHasProfile);
+  if (!isReady) return null;
+
+  return (
+    <>
+      <StatusBar style="dark" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn && hasProfile}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && !hasProfile}>
+          <Stack.Screen name="profile-setup" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+      <Toaster />
+    </>
+  );
+}

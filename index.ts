@@ -1,0 +1,17 @@
+import '@expo/metro-runtime';
+
+import { systemTimeSource } from '@harupum/domain/time';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+import { createNativeDeviceServices } from '@/services/device/createNativeDeviceServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
+const deviceServices = createNativeDeviceServices(apiUrl);
+
+registerRootComponent(() =>
+  createElement(AppRoot, { apiUrl, deviceServices, timeSource: systemTimeSource }),
+);
