@@ -1,0 +1,28 @@
+import { bigint, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+
+import { users } from '../account/table.ts';
+
+/** The columns of every table that `GET /sync` replicates. */
+export const replicatedColumns = {
+  id: uuid().primaryKey(),
+  projectId: uuid().notNull(),
+  userId: uuid().notNull(),
+  /** The value of `users.sync_version` in the transaction that last changed the row. */
+  syncVersion: bigint({ mode: 'number' }).notNull(),
+};
+
+/** The ids of a user's deleted records, kept until the account is deleted. */
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+    syncVersion: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('tombstones_sync_index').on(table.userId, table.syncVersion),
+  ],
+);
