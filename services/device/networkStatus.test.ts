@@ -23,8 +23,20 @@ test('checks reachability against the API', () => {
 
   expect(NetInfo.configure).toHaveBeenCalledWith({
     reachabilityUrl: 'https://api.example.com/health',
+    reachabilityTest: expect.any(Function),
     useNativeReachability: false,
   });
+});
+
+test.each([
+  ['the API', 204, true],
+  ['a captive portal', 200, false],
+])('reachabilityTest for %s (status %i) returns %s', async (_name, status, expected) => {
+  createNativeNetworkStatus(API_URL);
+
+  const [{ reachabilityTest }] = jest.mocked(NetInfo.configure).mock.lastCall;
+
+  expect(await reachabilityTest({ status })).toBe(expected);
 });
 
 test('reports each change once', () => {

@@ -8,7 +8,11 @@ export interface NetworkStatus {
 /** Call once per process: `NetInfo.configure` removes existing listeners. */
 export function createNativeNetworkStatus(apiUrl: string): NetworkStatus {
   // The default reachabilityUrl is a Google server.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, useNativeReachability: false });
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.status === 204,
+    useNativeReachability: false,
+  });
 
   return {
     subscribe(listener) {
