@@ -23,6 +23,8 @@ export interface DayRecords {
   expenses: Expense[];
 }
 
+export const EMPTY_DAY: DayRecords = { entry: undefined, attendances: [], expenses: [] };
+
 export function getAttendanceDayKey({
   projectId,
   clockInAt,

@@ -4,8 +4,14 @@ import { calculateTotals, type Totals } from '@harupum/domain/totals';
 import { createSelector } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit';
 
-import { filterDayRecords, type DayRecords } from '@/store/journal/dayRecords';
-import { selectMonth } from '@/store/sync/syncSelectors';
+import {
+  filterDayRecords,
+  getAttendanceDayKey,
+  type DayKey,
+  type DayRecords,
+} from '@/store/journal/dayRecords';
+import type { Mutation } from '@/store/sync/mutations';
+import { selectMonth, selectPendingItems } from '@/store/sync/syncSelectors';
 import type { RootState } from '@/store/types';
 
 function selectProjectIdArgument(
@@ -55,3 +61,24 @@ export const selectDayRecords = createSelector(
   ],
   (month, projectId, date): DayRecords => filterDayRecords(month, { projectId, date }),
 );
+
+function getMutationDayKey(mutation: Mutation): DayKey | null {
+  switch (mutation.type) {
+    case 'saveAttendance':
+      return getAttendanceDayKey(mutation.payload.input);
+    case 'saveEntry':
+      return mutation.payload.input;
+    case 'deleteAttendance':
+    case 'deleteEntry':
+      return mutation.payload.dayKey;
+    default:
+      return null;
+  }
+}
+
+/** Returns true while a write to the day has not reached the server. */
+export function selectIsDayPending(state: RootState, { projectId, date }: DayKey): boolean {
+  return selectPendingItems(state)
+    .flatMap((item) => item.mutations.map(getMutationDayKey))
+    .some((dayKey) => dayKey?.projectId === projectId && dayKey.date === date);
+}

@@ -1,0 +1,69 @@
+import type { Attendance } from '@harupum/domain/attendance';
+import type { JournalEntry } from '@harupum/domain/journalEntry';
+import type { Project } from '@harupum/domain/project';
+import { getWorkDate } from '@harupum/domain/time';
+import { useTranslation } from 'react-i18next';
+
+import { AttendanceStatusChips } from '@/components/attendance/AttendanceStatusChips';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Column } from '@/components/common/Column';
+import { Row } from '@/components/common/Row';
+import { StatusChip } from '@/components/common/StatusChip';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useFormat } from '@/hooks/useFormat';
+import { selectDayRecords, selectIsDayPending } from '@/store/journal/journalSelectors';
+
+interface EntryCardProps {
+  entry: JournalEntry;
+  project: Project;
+  onPress: () => void;
+}
+
+export function EntryCard({ entry, project, onPress }: EntryCardProps) {
+  const { t } = useTranslation('journal');
+  const { formatDate, formatMoney, formatTime, formatUnits } = useFormat();
+  const day = useAppSelector((state) => selectDayRecords(state, entry.projectId, entry.date));
+  const isPending = useAppSelector((state) => selectIsDayPending(state, entry));
+  const isDayOff = entry.workUnits === 0 && day.attendances.length === 0;
+
+  function formatTimeRange({ clockInAt, clockOutAt }: Attendance): string {
+    const endsNextDay = clockOutAt !== null && getWorkDate(clockOutAt) !== entry.date;
+    return t(endsNextDay ? 'overnightTimeRange' : 'timeRange', {
+      startTime: formatTime(clockInAt),
+      endTime: clockOutAt === null ? '' : formatTime(clockOutAt),
+    });
+  }
+
+  return (
+    <Card gap="xs" onPress={onPress}>
+      <Row justify="space-between" wrap>
+        <AppText variant="bodyBold">{formatDate(entry.date)}</AppText>
+        <AppText variant="bodyBold" tabular>
+          {formatMoney(entry.payKrw)}
+        </AppText>
+      </Row>
+      <Row align="flex-start">
+        <Column gap="xs" fill>
+          {day.attendances.map((attendance) => (
+            <Row key={attendance.id} gap="xs" wrap>
+              <AppText variant="caption" tone="secondary" tabular>
+                {formatTimeRange(attendance)}
+              </AppText>
+              <AttendanceStatusChips attendance={attendance} project={project} />
+            </Row>
+          ))}
+          {entry.notes !== '' && (
+            <AppText variant="caption" numberOfLines={2}>
+              {entry.notes}
+            </AppText>
+          )}
+          {isPending && <StatusChip icon="cloud-upload-outline" label={t('pending')} />}
+        </Column>
+        <AppText variant="label" tone={isDayOff ? 'secondary' : 'primary'} tabular>
+          {isDayOff ? t('dayOff') : t('unitCount', { units: formatUnits(entry.workUnits) })}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
