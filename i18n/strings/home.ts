@@ -1,15 +1,10 @@
 const en = {
-  title: 'Hello, {{name}}',
-  empty: {
-    title: 'Start with your first project',
-    message: 'Enter the site and your daily wage once. After that, one tap records your day.',
-    action: 'Create project',
-  },
+  greeting: 'Hello, {{name}}',
   switcher: {
     title: 'Where are you working?',
     label: 'Change project: {{name}}',
     change: 'Change',
-    wage: 'Daily wage {{wage}}',
+    create: 'Create project',
   },
   clock: {
     clockIn: 'Clock In',
@@ -19,9 +14,10 @@ const en = {
   },
   today: {
     notStarted: 'Not clocked in yet',
-    workedSoFar: 'Working since {{time}}',
+    workedSoFar: 'In at {{time}} · worked so far',
     recorded: "Today's record",
-    units: '{{units}} units',
+    wage: 'Daily wage {{wage}}',
+    unitsAndPay: '{{units}} units · {{pay}}',
   },
   status: { clockedIn: 'Clocked in', needsReview: 'Needs review', manual: 'Entered manually' },
   position: {
@@ -37,6 +33,7 @@ const en = {
     message: 'Harupum checks your location once at clock-in, to record that you were on site.',
     confirm: 'Continue',
     decline: 'Not now',
+    allow: 'Allow location for next time',
   },
   cancel: {
     action: 'Cancel clock-in',
@@ -52,7 +49,6 @@ const en = {
     units: 'Work units',
     changeUnits: 'Tap to change the work units',
     done: 'Done',
-    openEntry: 'Open journal entry',
   },
   review: {
     bannerTitle: 'No clock-out on {{date}}',
@@ -66,21 +62,20 @@ const en = {
     confirm: 'Confirm times',
     confirmed: 'Times confirmed',
   },
-  month: { pay: 'Pay for {{period}}', units: 'Work units', daysWorked: 'Days worked' },
+  month: {
+    pay: "This month's pay",
+    work_one: '{{units}} units · {{count}} day worked',
+    work_other: '{{units}} units · {{count}} days worked',
+  },
 };
 
 const ko: typeof en = {
-  title: '{{name}}님, 안녕하세요',
-  empty: {
-    title: '일할 현장을 만들어 주세요',
-    message: '현장 이름과 일당만 넣어 두면, 버튼 한 번으로 하루가 기록돼요.',
-    action: '현장 만들기',
-  },
+  greeting: '{{name}}님, 안녕하세요',
   switcher: {
     title: '어느 현장에서 일하세요?',
     label: '현장 변경: {{name}}',
     change: '변경',
-    wage: '일당 {{wage}}',
+    create: '현장 만들기',
   },
   clock: {
     clockIn: '출근',
@@ -90,9 +85,10 @@ const ko: typeof en = {
   },
   today: {
     notStarted: '아직 출근 전이에요',
-    workedSoFar: '{{time}}부터 일한 시간',
+    workedSoFar: '{{time}} 출근 · 지금까지 일한 시간',
     recorded: '오늘 기록',
-    units: '{{units}}공수',
+    wage: '일당 {{wage}}',
+    unitsAndPay: '{{units}}공수 · {{pay}}',
   },
   status: { clockedIn: '근무 중', needsReview: '확인 필요', manual: '직접 입력' },
   position: {
@@ -108,6 +104,7 @@ const ko: typeof en = {
     message: '현장에 있었다는 기록을 남기려고, 출근할 때 한 번만 위치를 확인해요.',
     confirm: '계속',
     decline: '나중에',
+    allow: '다음 출근부터 위치 허용하기',
   },
   cancel: {
     action: '출근 취소',
@@ -123,7 +120,6 @@ const ko: typeof en = {
     units: '공수',
     changeUnits: '공수가 다르면 눌러서 바꿔 주세요',
     done: '확인',
-    openEntry: '작업일지 열기',
   },
   review: {
     bannerTitle: '{{date}} 퇴근 기록이 없어요',
@@ -137,7 +133,11 @@ const ko: typeof en = {
     confirm: '이 시간이 맞아요',
     confirmed: '시간을 확인했어요',
   },
-  month: { pay: '{{period}} 총액(세전)', units: '공수', daysWorked: '근무일수' },
+  month: {
+    pay: '이번 달 총액(세전)',
+    work_one: '{{units}}공수 · 근무일수 {{count}}일',
+    work_other: '{{units}}공수 · 근무일수 {{count}}일',
+  },
 };
 
 export const homeStrings = { en, ko };

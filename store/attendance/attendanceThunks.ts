@@ -7,6 +7,7 @@ import {
 } from '@harupum/domain/attendance';
 import { DomainError } from '@harupum/domain/errors';
 import { isPositionUsable } from '@harupum/domain/geofence';
+import { MS_PER_MINUTE } from '@harupum/domain/time';
 
 import {
   selectAttendance,
@@ -18,6 +19,9 @@ import { selectInitialWage, selectProject } from '@/store/projects/projectSelect
 import type { Mutation } from '@/store/sync/mutations';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk, RootState } from '@/store/types';
+
+// The permission prompt can stay open for hours, and a later position is not the clock-in's.
+const MAX_POSITION_DELAY_MS = 5 * MS_PER_MINUTE;
 
 export function createSaveAttendanceMutation(
   state: RootState,
@@ -80,11 +84,13 @@ export function clockIn(projectId: string): AppThunk<Promise<string>> {
 
 /** Adds the device's position to the attendance, unless it is unusable or the clock-in was cancelled. */
 export function recordClockInPosition(attendanceId: string): AppThunk {
-  return async (dispatch, getState, { deviceServices }) => {
+  return async (dispatch, getState, { deviceServices, timeSource }) => {
     const position = await deviceServices.location.getPosition();
     const attendance = selectAttendance(getState(), attendanceId);
     const project = attendance && selectProject(getState(), attendance.projectId);
     if (!position || !project || !isPositionUsable(position, project.geofenceM)) return;
+    const delayMs = timeSource.now().getTime() - Date.parse(attendance.clockInAt);
+    if (delayMs > MAX_POSITION_DELAY_MS) return;
 
     await dispatch(
       saveAttendance(attendanceId, {
@@ -118,10 +124,17 @@ export function saveAttendanceTimes(
   attendance: Attendance,
   times: { clockInAt: string; clockOutAt: string },
 ): AppThunk {
-  return saveAttendance(attendance.id, {
-    ...attendance,
-    ...times,
-    source: 'manual',
-    autoClosed: false,
-  });
+  return async (dispatch, _getState, { timeSource }) => {
+    if (times.clockOutAt > timeSource.now().toISOString()) {
+      throw new DomainError('date_in_future', `clockOutAt ${times.clockOutAt} is in the future`);
+    }
+    await dispatch(
+      saveAttendance(attendance.id, {
+        ...attendance,
+        ...times,
+        source: 'manual',
+        autoClosed: false,
+      }),
+    );
+  };
 }

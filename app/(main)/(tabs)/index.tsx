@@ -1,0 +1,74 @@
+import { getPeriod } from '@harupum/domain/time';
+import { useTranslation } from 'react-i18next';
+
+import { AutoCloseBanner } from '@/components/attendance/AutoCloseBanner';
+import { LocationExplanationSheet } from '@/components/attendance/LocationExplanationSheet';
+import { OpenAttendanceCard } from '@/components/attendance/OpenAttendanceCard';
+import { Screen } from '@/components/common/Screen';
+import { ClockControls } from '@/components/home/ClockControls';
+import { MonthSummaryCard } from '@/components/home/MonthSummaryCard';
+import { TodayCard } from '@/components/home/TodayCard';
+import { NoProjectsState } from '@/components/projects/NoProjectsState';
+import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
+import { SyncStatusChip } from '@/components/sync/SyncStatusChip';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useClockInPosition } from '@/hooks/useClockInPosition';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useNow';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { selectAccount } from '@/store/account/accountSelectors';
+import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
+import { selectCurrentProject } from '@/store/projects/projectSelectors';
+
+export default function HomeScreen() {
+  const { t } = useTranslation('home');
+  const { formatDate } = useFormat();
+  const today = useToday();
+  const refresh = useSyncRefresh();
+  const position = useClockInPosition();
+  const account = useAppSelector(selectAccount);
+  const project = useAppSelector(selectCurrentProject);
+  const openAttendance = useAppSelector(selectOpenAttendance);
+
+  return (
+    <Screen
+      {...refresh}
+      title={formatDate(today)}
+      subtitle={t('greeting', { name: account?.name })}
+      headerAction={<SyncStatusChip />}
+      footer={
+        project && (
+          <ClockControls
+            project={project}
+            openAttendance={openAttendance}
+            onClockedIn={position.requestPosition}
+          />
+        )
+      }
+    >
+      <FailedItemsBanner />
+      <AutoCloseBanner />
+      {project ? (
+        <>
+          {openAttendance ? (
+            <OpenAttendanceCard
+              attendance={openAttendance}
+              project={project}
+              isLocating={
+                position.isExplanationVisible || position.locatingIds.includes(openAttendance.id)
+              }
+            />
+          ) : (
+            <TodayCard project={project} today={today} />
+          )}
+          <MonthSummaryCard period={getPeriod(today)} />
+        </>
+      ) : (
+        <NoProjectsState />
+      )}
+      {position.isExplanationVisible && (
+        <LocationExplanationSheet onClose={position.closeExplanation} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useAction } from '@/hooks/useAction';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import type { PermissionStatus } from '@/services/device/permission';
+
+/** Lets a user who declined location grant it later. Renders nothing while it is granted. */
+export function AllowLocationButton() {
+  const { t } = useTranslation('home');
+  const { location, openSystemSettings } = useDeviceServices();
+  const [permission, setPermission] = useState<PermissionStatus | null>(null);
+  const [readPermission] = useAction(async () => setPermission(await location.getPermission()));
+  const handleMount = useEffectEvent(readPermission);
+
+  useEffect(() => handleMount(), []);
+  useOnForeground(readPermission);
+
+  const [requestPermission] = useAction(async () => {
+    const nextPermission = await location.requestPermission();
+    setPermission(nextPermission);
+    // After a refusal the system may no longer prompt, so only its settings can grant it.
+    if (permission === 'denied' && nextPermission === 'denied') await openSystemSettings();
+  });
+
+  if (permission === null || permission === 'granted') return null;
+  return (
+    <Button
+      label={t('location.allow')}
+      icon="location-outline"
+      variant="tinted"
+      compact
+      onPress={requestPermission}
+    />
+  );
+}

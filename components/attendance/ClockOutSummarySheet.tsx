@@ -1,0 +1,56 @@
+import { calculateWorkedMs } from '@harupum/domain/workUnits';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Column } from '@/components/common/Column';
+import { Sheet } from '@/components/common/Sheet';
+import { SummaryCard } from '@/components/common/SummaryCard';
+import { WorkUnitsChips } from '@/components/journal/WorkUnitsChips';
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useFormat } from '@/hooks/useFormat';
+import type { DayKey } from '@/store/journal/dayRecords';
+import { selectDayRecords } from '@/store/journal/journalSelectors';
+import { saveEntry } from '@/store/journal/journalThunks';
+
+interface ClockOutSummarySheetProps {
+  dayKey: DayKey;
+  onClose: () => void;
+}
+
+export function ClockOutSummarySheet({ dayKey, onClose }: ClockOutSummarySheetProps) {
+  const { t } = useTranslation('home');
+  const { formatDate, formatDuration, formatMoney, formatUnits } = useFormat();
+  const dispatch = useAppDispatch();
+  const { entry, attendances } = useAppSelector((state) =>
+    selectDayRecords(state, dayKey.projectId, dayKey.date),
+  );
+  const [saveWorkUnits] = useAction((workUnits: number) =>
+    dispatch(saveEntry(dayKey, { workUnits })),
+  );
+
+  // The entry is gone when the server rejected the clock-out; Home's banner then says so.
+  if (!entry) return null;
+
+  return (
+    <Sheet
+      title={t('summary.title')}
+      onClose={onClose}
+      footer={<Button label={t('summary.done')} onPress={onClose} />}
+    >
+      <SummaryCard
+        label={t('summary.pay', { date: formatDate(entry.date) })}
+        value={formatMoney(entry.payKrw)}
+        figures={[
+          { label: t('summary.hours'), value: formatDuration(calculateWorkedMs(attendances)) },
+          { label: t('summary.units'), value: formatUnits(entry.workUnits) },
+        ]}
+      />
+      <Column gap="sm">
+        <AppText variant="label">{t('summary.changeUnits')}</AppText>
+        <WorkUnitsChips value={entry.workUnits} onChange={saveWorkUnits} />
+      </Column>
+    </Sheet>
+  );
+}

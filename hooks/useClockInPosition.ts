@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { toast } from 'sonner-native';
+
+import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { recordClockInPosition } from '@/store/attendance/attendanceThunks';
+import { selectPreferences } from '@/store/preferences/preferencesSelectors';
+import { savePreferences } from '@/store/preferences/preferencesThunks';
+
+interface ClockInPosition {
+  /** The attendances whose position is still being requested. */
+  locatingIds: string[];
+  isExplanationVisible: boolean;
+  requestPosition: (attendanceId: string) => void;
+  closeExplanation: () => void;
+}
+
+/** Adds the position to a stored clock-in. The first time, an explanation precedes the request. */
+export function useClockInPosition(): ClockInPosition {
+  const dispatch = useAppDispatch();
+  const { location } = useDeviceServices();
+  const getErrorMessage = useErrorMessage();
+  const { isLocationExplained } = useAppSelector(selectPreferences);
+  const [locatingIds, setLocatingIds] = useState<string[]>([]);
+  const [deferredAttendanceId, setDeferredAttendanceId] = useState<string | null>(null);
+
+  function showError(error: unknown): void {
+    toast.error(getErrorMessage(error));
+  }
+
+  function trackRequest(attendanceId: string, request: Promise<void>): void {
+    setLocatingIds((ids) => [...ids, attendanceId]);
+    request
+      .catch(showError)
+      .finally(() => setLocatingIds((ids) => ids.filter((id) => id !== attendanceId)));
+  }
+
+  async function recordOrDeferPosition(attendanceId: string): Promise<void> {
+    const needsExplanation =
+      !isLocationExplained && (await location.getPermission()) === 'undetermined';
+    if (needsExplanation) setDeferredAttendanceId(attendanceId);
+    else await dispatch(recordClockInPosition(attendanceId));
+  }
+
+  function closeExplanation(): void {
+    if (deferredAttendanceId === null) return;
+    setDeferredAttendanceId(null);
+    dispatch(savePreferences({ isLocationExplained: true })).catch(showError);
+    trackRequest(deferredAttendanceId, dispatch(recordClockInPosition(deferredAttendanceId)));
+  }
+
+  return {
+    locatingIds,
+    isExplanationVisible: deferredAttendanceId !== null,
+    requestPosition: (attendanceId) =>
+      trackRequest(attendanceId, recordOrDeferPosition(attendanceId)),
+    closeExplanation,
+  };
+}
