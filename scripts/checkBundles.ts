@@ -1,0 +1,25 @@
+// Fails when a bundle from `expo export --source-maps` contains development or test code.
+import { globSync, readFileSync } from 'node:fs';
+
+const FORBIDDEN_SOURCE =
+  /^\/(benchmarks|dev|scripts|server|test)\/|^\/(?!node_modules\/).*\.test\.tsx?$/;
+
+function readBundleSources(platform: string): string[] {
+  return globSync(`dist/_expo/static/js/${platform}/*.map`).flatMap((sourceMapPath) => {
+    const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+    return sourceMap.sources;
+  });
+}
+
+for (const platform of ['ios', 'android']) {
+  const sources = readBundleSources(platform);
+  // FORBIDDEN_SOURCE would match nothing if the paths stopped being relative to the repository.
+  if (!sources.includes('/AppRoot.tsx')) {
+    throw new Error(`dist/ has no ${platform} source map that lists /AppRoot.tsx`);
+  }
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
+  if (forbiddenSources.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
+  console.log(`${platform}: ${sources.length} sources, none from dev/ or test/`);
+}
