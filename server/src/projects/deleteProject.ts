@@ -1,0 +1,117 @@
+import { DomainError } from '@harupum/domain/errors';
+import { and, eq, isNull, or } from 'drizzle-orm';
+
+import { requireProjectAccess } from '../access/projectAccess.ts';
+import { attendances } from '../attendances/table.ts';
+import { expenses } from '../expenses/table.ts';
+import type { FileStorage } from '../files/FileStorage.ts';
+import { invites } from '../invites/table.ts';
+import { journalEntries } from '../journalEntries/table.ts';
+import { linkCodes } from '../linkCodes/table.ts';
+import { listings } from '../listings/table.ts';
+import { memberships } from '../memberships/table.ts';
+import { payments } from '../payments/table.ts';
+import { photos } from '../photos/table.ts';
+import { publishEvent } from '../realtime/publishEvent.ts';
+import { publishJournalUpdate, type SyncWrite } from '../sync/syncWrite.ts';
+import { hasTombstone, insertTombstones } from '../sync/tombstones.ts';
+import { tasks } from '../tasks/table.ts';
+import { tbmReports } from '../tbmReports/table.ts';
+import { lockProject, updateProject } from './queries.ts';
+import { projects } from './table.ts';
+
+// Expenses precede their entries, whose cascade would delete them without returning the ids.
+const REPLICATED_TABLES = [expenses, journalEntries, attendances, payments];
+const TEAM_CONTENT_TABLES = [tasks, tbmReports, invites, linkCodes, listings];
+
+/** Deletes the feed photos and the leader's journal photos, with their files. */
+async function deletePhotos(
+  write: SyncWrite,
+  projectId: string,
+  fileStorage: FileStorage,
+): Promise<void> {
+  const { transaction, userId } = write;
+  const deletedPhotos = await transaction
+    .delete(photos)
+    .where(
+      and(
+        eq(photos.projectId, projectId),
+        or(isNull(photos.entryId), eq(photos.uploaderId, userId)),
+      ),
+    )
+    .returning();
+
+  const ownPhotos = deletedPhotos.filter(({ uploaderId }) => uploaderId === userId);
+  await insertTombstones(write, ownPhotos);
+  for (const { fileKey, thumbnailFileKey } of deletedPhotos) {
+    transaction.afterCommit(() => fileStorage.delete(fileKey));
+    transaction.afterCommit(() => fileStorage.delete(thumbnailFileKey));
+  }
+}
+
+async function deleteOwnRecords(write: SyncWrite, projectId: string): Promise<void> {
+  const { transaction, userId } = write;
+  for (const table of REPLICATED_TABLES) {
+    const deletedRecords = await transaction
+      .delete(table)
+      .where(and(eq(table.userId, userId), eq(table.projectId, projectId)))
+      .returning({ id: table.id });
+    await insertTombstones(write, deletedRecords);
+  }
+  await transaction
+    .delete(memberships)
+    .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, userId)));
+  publishJournalUpdate(write, { projectId, id: projectId });
+}
+
+/** Deletes the team content and ends the remaining memberships. */
+async function deleteTeam(write: SyncWrite, projectId: string): Promise<void> {
+  const { transaction, now } = write;
+  for (const table of TEAM_CONTENT_TABLES) {
+    await transaction.delete(table).where(eq(table.projectId, projectId));
+  }
+  const endedMemberships = await transaction
+    .update(memberships)
+    .set({ leftAt: now.toISOString() })
+    .where(and(eq(memberships.projectId, projectId), isNull(memberships.leftAt)))
+    .returning({ userId: memberships.userId });
+
+  // The project has no current member now, so each user is addressed directly.
+  for (const userId of [write.userId, ...endedMemberships.map((member) => member.userId)]) {
+    publishEvent(transaction, { userId }, { type: 'project.updated', projectId, id: projectId });
+  }
+}
+
+/**
+ * Deletes the leader's own records and the team content. The project's row stays, without an
+ * owner, while it has former members, because their journals refer to it.
+ */
+export async function deleteProject(
+  write: SyncWrite,
+  projectId: string,
+  fileStorage: FileStorage,
+): Promise<void> {
+  const { transaction, userId } = write;
+  if (await hasTombstone(write, projectId)) return;
+  await insertTombstones(write, [{ id: projectId }]);
+  if (!(await lockProject(transaction, projectId))) return;
+
+  const project = await requireProjectAccess(transaction, { projectId, userId }, 'manageProject');
+  if (project.companyId !== null) {
+    throw new DomainError('project_linked', 'A linked project can be archived but not deleted');
+  }
+
+  await deletePhotos(write, projectId, fileStorage);
+  await deleteOwnRecords(write, projectId);
+  await deleteTeam(write, projectId);
+
+  const formerMemberCount = await transaction.$count(
+    memberships,
+    eq(memberships.projectId, projectId),
+  );
+  if (formerMemberCount > 0) {
+    await updateProject(transaction, projectId, { ownerId: null });
+  } else {
+    await transaction.delete(projects).where(eq(projects.id, projectId));
+  }
+}

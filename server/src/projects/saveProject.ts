@@ -1,0 +1,58 @@
+import {
+  getArchivedAt,
+  mergeProjectFields,
+  type Project,
+  type ProjectFields,
+  type ProjectInput,
+} from '@harupum/domain/project';
+import { DomainError } from '@harupum/domain/errors';
+import { isEqual } from 'es-toolkit';
+
+import { requireAction, requireProjectAccess } from '../access/projectAccess.ts';
+import { lockUser } from '../account/queries.ts';
+import type { Transaction } from '../database/transaction.ts';
+import { publishEvent } from '../realtime/publishEvent.ts';
+import { hasTombstone } from '../sync/tombstones.ts';
+import { insertProject, lockProject, type MembershipKey, updateProject } from './queries.ts';
+
+function requireAllowedChange(stored: Project, fields: ProjectFields): void {
+  if (stored.type === 'team' && fields.type === 'personal') {
+    throw new DomainError('project_type_irreversible', 'type cannot change from team to personal');
+  }
+  // An archived project accepts a restore, and a repeat of the request that archived it.
+  const hasChanges = !isEqual({ ...stored, ...fields }, stored);
+  if (fields.status === 'archived' && hasChanges) requireAction(stored, 'writeAsLeader');
+}
+
+/** Creates or updates a project. Returns undefined when the user has deleted it. */
+export async function saveProject(
+  transaction: Transaction,
+  key: MembershipKey,
+  input: ProjectInput,
+  now: Date,
+): Promise<Project | undefined> {
+  const { projectId, userId } = key;
+  // A new project has no row to lock, so the user's row serializes repeats of its creation.
+  await lockUser(transaction, userId);
+  if (await hasTombstone({ transaction, userId }, projectId)) return undefined;
+
+  const isStored = await lockProject(transaction, projectId);
+  const stored = isStored
+    ? await requireProjectAccess(transaction, key, 'manageProject')
+    : undefined;
+  const { data: fields, error } = mergeProjectFields(stored, input);
+  if (error) throw error;
+
+  const timestamp = now.toISOString();
+  const archivedAt = getArchivedAt(fields.status, stored?.archivedAt ?? null, timestamp);
+  if (stored) {
+    requireAllowedChange(stored, fields);
+    await updateProject(transaction, projectId, { ...fields, archivedAt });
+  } else {
+    const project = { ...fields, archivedAt, id: projectId, ownerId: userId };
+    await insertProject(transaction, project, timestamp);
+  }
+
+  publishEvent(transaction, { projectId }, { type: 'project.updated', projectId, id: projectId });
+  return requireProjectAccess(transaction, key, 'manageProject');
+}

@@ -1,0 +1,27 @@
+import { registerAccountRoutes } from './account/routes.ts';
+import { registerAttendanceRoutes } from './attendances/routes.ts';
+import { requireSignIn } from './auth/authentication.ts';
+import { registerSignInRoutes, registerSignOutRoute } from './auth/routes.ts';
+import type { App, ServerContext } from './context.ts';
+import { registerHealthRoute } from './health/routes.ts';
+import { registerJournalEntryRoutes } from './journalEntries/routes.ts';
+import { registerProjectRoutes } from './projects/routes.ts';
+import { registerSyncRoute } from './sync/routes.ts';
+
+/** Each `register` call is a scope: its authentication hook applies only to its own routes. */
+export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
+  await app.register(async (publicScope: App) => {
+    registerHealthRoute(publicScope, context);
+    registerSignInRoutes(publicScope, context);
+  });
+
+  await app.register(async (signedInScope: App) => {
+    requireSignIn(signedInScope, context);
+    registerSignOutRoute(signedInScope, context);
+    registerAccountRoutes(signedInScope, context);
+    registerSyncRoute(signedInScope, context);
+    registerProjectRoutes(signedInScope, context);
+    registerAttendanceRoutes(signedInScope, context);
+    registerJournalEntryRoutes(signedInScope, context);
+  });
+}

@@ -1,0 +1,55 @@
+import { type SyncPage, syncPageSchema, syncQuerySchema } from '@harupum/domain/sync';
+
+import type { App, ServerContext } from '../context.ts';
+import { runTransaction, type Transaction } from '../database/transaction.ts';
+import { findPageEndVersion, getSyncVersion, listChanges } from './queries.ts';
+
+const NO_CHANGES = {
+  attendances: [],
+  journalEntries: [],
+  expenses: [],
+  payments: [],
+  deletedIds: [],
+};
+
+async function readSyncPage(
+  snapshot: Transaction,
+  userId: string,
+  cursorVersion: number,
+): Promise<SyncPage> {
+  const currentVersion = await getSyncVersion(snapshot, userId);
+  // A cursor is ahead of the server after a restore from backup; the phone then starts over.
+  const afterVersion = cursorVersion > currentVersion ? 0 : cursorVersion;
+  const lastVersion = await findPageEndVersion(snapshot, {
+    userId,
+    afterVersion,
+    lastVersion: currentVersion,
+  });
+  const changes = await listChanges(snapshot, { userId, afterVersion, lastVersion });
+  return { ...changes, cursor: String(lastVersion), hasMore: lastVersion < currentVersion };
+}
+
+export function registerSyncRoute(app: App, context: ServerContext): void {
+  app.get(
+    '/sync',
+    {
+      schema: {
+        summary: "List the changes to the caller's records after a cursor",
+        querystring: syncQuerySchema,
+        response: { 200: syncPageSchema },
+      },
+    },
+    async ({ userId, query: { cursor = '0' } }) => {
+      const cursorVersion = Number(cursor);
+      // Most pulls find no change, which one query can tell without a transaction.
+      if (cursorVersion === (await getSyncVersion(context.database, userId))) {
+        return { ...NO_CHANGES, cursor, hasMore: false };
+      }
+      return runTransaction(
+        context,
+        (snapshot) => readSyncPage(snapshot, userId, cursorVersion),
+        'snapshot',
+      );
+    },
+  );
+}
