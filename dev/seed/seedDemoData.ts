@@ -1,0 +1,36 @@
+import { getWorkDate } from '@harupum/domain/time';
+import { users as usersTable } from '@harupum/server/account/table';
+import type { ApiServer } from '@harupum/server/createServer';
+
+import type { AdjustableTimeSource } from '../api/AdjustableTimeSource.ts';
+import { signInUser } from '../api/signInUser.ts';
+import type { FeatureSeed, SeedContext } from './seedContext.ts';
+import { seedMemberships, seedProjects } from './seedProjects.ts';
+import { TEST_LOGINS } from './testLogins.ts';
+
+/** One function per feature, run in this order. */
+const FEATURE_SEEDS: FeatureSeed[] = [seedMemberships];
+
+async function seedUsers(server: ApiServer): Promise<SeedContext['users']> {
+  const entries = Object.entries(TEST_LOGINS).map(async ([key, { identifier, name, trade }]) => [
+    key,
+    await signInUser(server, identifier, { name, trade }),
+  ]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+/** Creates the demo users and their records, unless the database already has a user. */
+export async function seedDemoData(
+  server: ApiServer,
+  timeSource: AdjustableTimeSource,
+): Promise<void> {
+  if ((await server.context.database.$count(usersTable)) > 0) return;
+
+  const today = getWorkDate(timeSource.now());
+  const context = { server, timeSource, today, users: await seedUsers(server) };
+  const projects = await seedProjects(context);
+  for (const seedFeature of FEATURE_SEEDS) {
+    await seedFeature({ ...context, ...projects });
+    timeSource.fixedTime = null;
+  }
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Project, ProjectInput } from '@harupum/domain/project';
+import { addDays, createTimestamp } from '@harupum/domain/time';
+import { memberships } from '@harupum/server/memberships/table';
+import { omit } from 'es-toolkit';
+
+import { requireSuccess } from '../api/ApiClient.ts';
+import type { UserClient } from '../api/signInUser.ts';
+import type { DemoProjects, SeedContext } from './seedContext.ts';
+
+/** Creates a project as `owner` did on the morning of its start date. */
+export async function seedProject(
+  { timeSource }: SeedContext,
+  owner: UserClient,
+  fields: ProjectInput & { startDate: string },
+): Promise<Project> {
+  timeSource.fixedTime = createTimestamp(fields.startDate, '06:00');
+  const project = await requireSuccess<Project>(owner.put(`/projects/${randomUUID()}`, fields));
+  timeSource.fixedTime = null;
+  return project;
+}
+
+export async function seedProjects(context: SeedContext): Promise<DemoProjects> {
+  const { users, today } = context;
+  const personalProject = await seedProject(context, users.worker, {
+    name: '성수동 상가 리모델링',
+    siteAddress: '서울 성동구 성수동2가',
+    siteLat: 37.5446,
+    siteLng: 127.0559,
+    defaultWageKrw: 180_000,
+    startDate: addDays(today, -45),
+  });
+  const teamProject = await seedProject(context, users.leader, {
+    type: 'team',
+    name: '한빛아파트 2공구',
+    siteAddress: '경기 하남시 교산동',
+    siteLat: 37.5219,
+    siteLng: 127.2047,
+    defaultWageKrw: 230_000,
+    startDate: addDays(today, -120),
+    endDate: addDays(today, 240),
+  });
+  return {
+    personalProject,
+    teamProject,
+    teamMembers: Object.values(omit(users, ['leader', 'newUser'])),
+  };
+}
+
+export async function seedMemberships({
+  server,
+  teamProject,
+  teamMembers,
+}: SeedContext & DemoProjects): Promise<void> {
+  const joinedAt = createTimestamp(teamProject.startDate, '06:30');
+  await server.context.database
+    .insert(memberships)
+    .values(
+      teamMembers.map(({ id }) => ({
+        projectId: teamProject.id,
+        userId: id,
+        role: 'member' as const,
+        joinedAt,
+      })),
+    );
+}
