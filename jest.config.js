@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
   'csv-stringify',
   'expo',
   'immer',
+  'pretendard',
   'react-native',
   'react-redux',
   'sonner-native',
