@@ -2,7 +2,6 @@ import { MAX_GEOFENCE_M, MIN_GEOFENCE_M } from '@harupum/domain/project';
 import { union } from 'es-toolkit';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -15,6 +14,7 @@ import { FieldPair } from '@/components/common/form/FieldPair';
 import { TextField } from '@/components/common/form/TextField';
 import { Section } from '@/components/common/Section';
 import { formatSitePoint, type ProjectFormValues } from '@/components/projects/projectFormSchema';
+import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAction } from '@/hooks/useAction';
 import { useSiteLocation } from '@/hooks/useSiteLocation';
 import { formatNumber } from '@/utils/format';
@@ -28,7 +28,7 @@ export function ProjectSiteSection() {
     void setFieldValue('sitePoint', formatSitePoint(point));
     toast.success(t('site.located'));
   });
-  const [openSettings] = useAction(() => Linking.openSettings());
+  const [openSettings] = useAction(useDeviceServices().openSystemSettings);
   const settingsAction = { label: t('site.openSettings'), onPress: openSettings };
   const radiusOptions = union(RADIUS_PRESETS_M, [initialValues.geofenceM]).map((radiusM) => ({
     value: radiusM,

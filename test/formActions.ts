@@ -1,0 +1,19 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { pressButton } from './pressButton';
+
+export async function pressChip(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Sets a `DateField` (YYYY-MM-DD) or a `TimeField` (HH:mm) through `FakeDateTimePicker`. */
+export async function pickDateTime(label: string, value: string): Promise<void> {
+  await pressButton(label);
+  const picker = within(await screen.findByTestId('date-time-picker'));
+  await fireEvent.changeText(picker.getByLabelText(label), value);
+  await fireEvent.press(picker.getByRole('button', { name: 'OK' }));
+}
