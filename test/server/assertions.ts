@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 
 import type { ErrorBody, ErrorCode } from '@harupum/domain/errors';
-import { countBy } from 'es-toolkit';
+import { countBy, mapAsync, range } from 'es-toolkit';
 
 import type { ApiResponse } from '../../dev/api/ApiClient.ts';
+
+// Above the pool size, and low enough that waiting for a connection never times out.
+const MAX_CONCURRENT_REQUESTS = 40;
 
 export function assertError(response: ApiResponse, statusCode: number, code: ErrorCode): void {
   assert.equal(response.statusCode, statusCode, `Got ${response.statusCode}: ${response.body}`);
@@ -21,6 +24,8 @@ export async function countConcurrentStatuses(
   requestCount: number,
   sendRequest: (index: number) => Promise<ApiResponse>,
 ): Promise<Record<number, number>> {
-  const requests = Array.from({ length: requestCount }, (_, index) => sendRequest(index));
-  return { ...countBy(await Promise.all(requests), ({ statusCode }) => statusCode) };
+  const responses = await mapAsync(range(requestCount), (index) => sendRequest(index), {
+    concurrency: MAX_CONCURRENT_REQUESTS,
+  });
+  return { ...countBy(responses, ({ statusCode }) => statusCode) };
 }

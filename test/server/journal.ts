@@ -7,14 +7,17 @@ import {
   createAttendanceTimes,
 } from '@harupum/domain/attendance';
 import {
+  createEmptyEntry,
   getEntryId,
   type JournalEntry,
   type JournalEntryInput,
 } from '@harupum/domain/journalEntry';
 import type { Page } from '@harupum/domain/lists';
 import type { SyncPage } from '@harupum/domain/sync';
+import { addDays } from '@harupum/domain/time';
 import { expenses } from '@harupum/server/expenses/table';
 import { upsertEntry } from '@harupum/server/journalEntries/queries';
+import { journalEntries } from '@harupum/server/journalEntries/table';
 import { payments } from '@harupum/server/payments/table';
 import { photos } from '@harupum/server/photos/table';
 import { runSyncWrite } from '@harupum/server/sync/syncWrite';
@@ -67,6 +70,20 @@ export function listEntries(client: ApiClient): Promise<JournalEntry[]> {
 
 export function pullChanges(client: ApiClient, cursor?: string): Promise<SyncPage> {
   return requireSuccess(client.get(cursor ? `/sync?cursor=${cursor}` : '/sync'));
+}
+
+/** Inserts an entry for each of the `dayCount` days before today, under one sync version. */
+export async function insertTestEntries(
+  { user, project }: TestWorker,
+  dayCount: number,
+): Promise<void> {
+  await runSyncWrite(context, user.id, ({ transaction, userId, syncVersion }) => {
+    const rows = Array.from({ length: dayCount }, (_, index) => {
+      const key = { userId, projectId: project.id, date: addDays(TODAY, -1 - index) };
+      return { ...createEmptyEntry(key, project.defaultWageKrw), syncVersion };
+    });
+    return transaction.insert(journalEntries).values(rows);
+  });
 }
 
 /** Inserts an expense of 12,000 for meals, and returns its id. */
