@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AttendanceStatusChips } from '@/components/attendance/AttendanceStatusChips';
 import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
 import { Column } from '@/components/common/Column';
-import { Divider } from '@/components/common/Divider';
 import { FieldPair } from '@/components/common/form/FieldPair';
 import { SwitchField } from '@/components/common/form/SwitchField';
 import { TimeField } from '@/components/common/form/TimeField';
@@ -39,7 +39,7 @@ export function AttendanceRowFields({
   const times = hasBothTimes(row) ? getRowTimes(originalAttendances, row, date) : null;
 
   return (
-    <Column gap="xs">
+    <Card gap="xs">
       <FieldPair>
         <TimeField name={`${name}.startTime`} label={t('entry.startTime')} />
         <TimeField
@@ -72,7 +72,6 @@ export function AttendanceRowFields({
       {attendance?.autoClosed && (
         <SwitchField name={`${name}.isConfirmed`} label={t('entry.confirmTimes')} />
       )}
-      <Divider />
-    </Column>
+    </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
+import { Column } from '@/components/common/Column';
 import { AttendanceRowFields } from '@/components/journal/AttendanceRowFields';
 import type { EntryFormValues } from '@/components/journal/entryFormSchema';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
@@ -40,7 +40,7 @@ export function EntryTimesSection({ project, originalAttendances }: EntryTimesSe
   }
 
   return (
-    <Card>
+    <Column>
       {rows.map((row, index) => (
         <AttendanceRowFields
           key={row.id}
@@ -57,7 +57,7 @@ export function EntryTimesSection({ project, originalAttendances }: EntryTimesSe
           message={t('entry.clockedInSince', { time: getWorkTime(openAttendance.clockInAt) })}
         />
       )}
-      <Button variant="plain" compact icon="add" label={t('entry.addTimes')} onPress={addRow} />
-    </Card>
+      <Button variant="tinted" icon="time-outline" label={t('entry.addTimes')} onPress={addRow} />
+    </Column>
   );
 }

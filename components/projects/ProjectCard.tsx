@@ -6,7 +6,11 @@ import { Card } from '@/components/common/Card';
 import { FigureRow } from '@/components/common/FigureRow';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { ProjectTags } from '@/components/projects/ProjectTags';
+import {
+  getProjectKind,
+  PROJECT_KIND_STYLES,
+  ProjectTags,
+} from '@/components/projects/ProjectTags';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { selectMonthTotals } from '@/store/journal/journalSelectors';
@@ -26,16 +30,15 @@ export function ProjectCard({ project, period }: ProjectCardProps) {
   const month = formatMonth(period);
 
   return (
-    <Card
-      gap="sm"
-      onPress={() => router.push({ pathname: '/project/[id]', params: { id: project.id } })}
-    >
-      <ProjectTags project={project} />
+    <Card onPress={() => router.push({ pathname: '/project/[id]', params: { id: project.id } })}>
       <ListRow
+        icon="construct"
+        tone={PROJECT_KIND_STYLES[getProjectKind(project)].tone}
         title={project.name}
         subtitle={project.siteAddress}
         trailing={<Icon name="chevron-forward" />}
       />
+      <ProjectTags project={project} />
       {isActiveProject(project) && (
         <FigureRow
           figures={[

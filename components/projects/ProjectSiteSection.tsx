@@ -28,7 +28,8 @@ export function ProjectSiteSection() {
     void setFieldValue('sitePoint', formatSitePoint(point));
     toast.success(t('site.located'));
   });
-  const [openSettings] = useAction(useDeviceServices().openSystemSettings);
+  const { openSystemSettings } = useDeviceServices();
+  const [openSettings] = useAction(openSystemSettings);
   const settingsAction = { label: t('site.openSettings'), onPress: openSettings };
   const radiusOptions = union(RADIUS_PRESETS_M, [initialValues.geofenceM]).map((radiusM) => ({
     value: radiusM,
