@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import pretendardBold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
 import pretendardRegular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
 
@@ -5,6 +6,7 @@ import { fontFamilies } from '@/constants/theme';
 
 /** The argument for expo-font's `useFonts`. */
 export const fontAssets = {
+  ...Ionicons.font,
   [fontFamilies.regular]: pretendardRegular,
   [fontFamilies.bold]: pretendardBold,
 };

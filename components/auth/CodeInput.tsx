@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderBottomWidth: 1.5,
     borderRadius: radii.md,
+    outlineColor: colors.primary.fill,
     fontFamily: fontFamilies.bold,
     fontSize: typography.title.fontSize,
     fontWeight: 'normal',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -17,7 +18,7 @@ interface ResendCodeButtonProps {
   onCodeSent: () => void;
 }
 
-/** Is disabled for `RESEND_DELAY_MS` after it mounts. */
+/** Displays a countdown for `RESEND_DELAY_MS` after it mounts. */
 export function ResendCodeButton({ identifier, onCodeSent }: ResendCodeButtonProps) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
@@ -31,12 +32,18 @@ export function ResendCodeButton({ identifier, onCodeSent }: ResendCodeButtonPro
     onCodeSent();
   });
 
+  if (seconds > 0) {
+    return (
+      <AppText variant="caption" tone="secondary" tabular>
+        {t('code.resendAfter', { seconds })}
+      </AppText>
+    );
+  }
   return (
     <Button
-      label={seconds > 0 ? t('code.resendAfter', { seconds }) : t('code.resend')}
+      label={t('code.resend')}
       variant="plain"
       compact
-      disabled={seconds > 0}
       loading={isPending}
       onPress={resendCode}
     />

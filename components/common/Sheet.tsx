@@ -49,7 +49,7 @@ export function Sheet({ visible = true, ...panelProps }: SheetProps) {
     >
       <GestureHandlerRootView style={styles.scrim}>
         <SheetPanel {...panelProps} />
-        <Toaster />
+        <Toaster inModal />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -77,7 +77,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps) {
         aria-hidden
         tabIndex={-1}
         onPress={() => onClose()}
-        style={[styles.container, { minHeight: insets.top + spacing.lg }]}
+        style={[styles.dismissArea, { minHeight: insets.top + spacing.xxl }]}
       />
       <Animated.View
         onAccessibilityEscape={onClose}
@@ -109,6 +109,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps) {
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   container: { flex: 1 },
+  dismissArea: { flex: 1, outlineColor: 'transparent', outlineStyle: 'solid' },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',

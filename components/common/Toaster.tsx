@@ -20,23 +20,23 @@ function addListener(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-function useIsTopmostToaster(): boolean {
+function useIsTopmostToaster(isInModal: boolean): boolean {
   const id = useId();
 
   useEffect(() => {
-    setMountedToasterIds([id, ...mountedToasterIds]);
+    setMountedToasterIds(isInModal ? [id, ...mountedToasterIds] : [...mountedToasterIds, id]);
     return () => setMountedToasterIds(mountedToasterIds.filter((otherId) => otherId !== id));
-  }, [id]);
+  }, [id, isInModal]);
 
   return useSyncExternalStore(addListener, () => mountedToasterIds[0] === id);
 }
 
 /**
  * Displays sonner-native's toasts. A native modal covers the root view, so each modal mounts its
- * own `Toaster`, and only the one that was mounted last renders.
+ * own `Toaster`, and only the topmost one renders.
  */
-export function Toaster() {
-  const isTopmost = useIsTopmostToaster();
+export function Toaster({ inModal = false }: { inModal?: boolean }) {
+  const isTopmost = useIsTopmostToaster(inModal);
   if (!isTopmost) return null;
 
   return (

@@ -1,5 +1,5 @@
 const en = {
-  headline: "Every day's work, on record",
+  headline: 'Every workday counts',
   introduction: 'Tap to clock in. Your work units and pay add up by themselves.',
   methods: { phone: 'Phone', email: 'E-mail' },
   identifierLabels: { phone: 'Mobile number', email: 'E-mail address' },
@@ -12,11 +12,11 @@ const en = {
   },
   code: {
     title: 'Enter the code',
-    sentTo: 'We sent 6 digits to {{identifier}}. They work for {{minutes}} minutes.',
+    sentTo: 'We sent a code to {{identifier}}. It works for {{minutes}} minutes.',
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Send a new code',
-    resendAfter: 'Send a new code in {{seconds}} s',
+    resendAfter: 'Resend in {{seconds}} s',
     resent: 'We sent a new code',
     changeIdentifier: { phone: 'Change number', email: 'Change e-mail' },
   },
