@@ -17,6 +17,7 @@ async function runProductionServer(): Promise<void> {
   const logger = createLogger('info');
   const database = createDatabase(configuration.databaseUrl, logger);
   await migrateDatabase(database);
+  if (!process.env.PUBLIC_URL) logger.warn('PUBLIC_URL is unset, so invite links use localhost');
 
   const server = await createServer({
     database,

@@ -26,6 +26,8 @@ export async function runServer(
   await startJobWorkers(context);
 
   context.logger.info({ signal: await shutdownSignal }, 'Shutting down');
+  // Otherwise a connection with a running request stays open after its response.
+  app.server.keepAliveTimeout = 1;
   setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   await app.close();
   await closeDatabase(context.database);
