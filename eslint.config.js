@@ -164,10 +164,16 @@ export default defineConfig(
     },
   },
   {
-    // Components, which are in .tsx files, need no return type.
+    // Components (.tsx files) need no return type, and the Scene type annotates a scene's steps.
     files: ['**/*.ts'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'scripts/screenshots/scenes/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    // These rules protect Metro's inlining of variables, which does not apply to Node.
+    files: toGlobs(['benchmarks', 'dev', 'scripts', 'server', 'test']),
+    ignores: ['dev/preview/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   importDirectionConfig,
   phoneRuntimeConfig,

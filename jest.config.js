@@ -1,9 +1,7 @@
-import { existsSync } from 'node:fs';
+import './scripts/loadEnvFile.ts';
 
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
-
-if (existsSync('.env')) process.loadEnvFile();
 
 // Keeps Node's fetch. Expo otherwise installs expo/fetch, whose native half jest-expo stubs.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';

@@ -1,6 +1,7 @@
 import type { Language } from '@harupum/domain/account';
-import { sessionSchema } from '@harupum/domain/auth';
+import { getSignInMethod, sessionSchema } from '@harupum/domain/auth';
 import { type Browser, type BrowserContextOptions, type Page, test } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/i18n/createI18n';
 import type { namespaces } from '@/i18n/resources';
@@ -8,7 +9,6 @@ import { createUserIdStorage, createUserStorage } from '@/store/storage/userStor
 import { FakeKeyValueStore } from '@/test/fakes/FakeKeyValueStore';
 import type { RealServer } from '@/test/RealServer';
 import { createHttpClient, DEFAULT_LOGIN } from '@/test/testBackend';
-import type { TFunction } from 'i18next';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -51,6 +51,7 @@ export class BrowserDevice {
   private constructor(
     readonly page: Page,
     readonly t: Translate,
+    private readonly server: RealServer,
   ) {}
 
   static async open(
@@ -68,10 +69,24 @@ export class BrowserDevice {
       locale: language,
       timezoneId: 'Asia/Seoul',
       geolocation,
-      permissions: geolocation ? ['camera', 'geolocation'] : ['camera'],
+      // A page served by the route in `setOnline` needs local-network-access to reach the API.
+      permissions: ['camera', 'local-network-access', ...(geolocation ? ['geolocation'] : [])],
       storageState: { cookies: [], origins: [{ origin: getPreviewUrl(), localStorage }] },
     });
-    return new BrowserDevice(await context.newPage(), createI18n(language).t);
+    return new BrowserDevice(await context.newPage(), createI18n(language).t, server);
+  }
+
+  /** Signs in through the sign-in screen. A new user arrives at the profile step. */
+  async signIn(identifier: string): Promise<void> {
+    const { page, t, server } = this;
+    const method = getSignInMethod(identifier);
+    await page.getByRole('tab', { name: t(`auth:methods.${method}`) }).click();
+    await page.getByLabel(t(`auth:identifierLabels.${method}`)).fill(identifier);
+    await page.getByRole('button', { name: t('auth:requestCode') }).click();
+    const codeInput = page.getByRole('textbox', { name: t('auth:code.label') }).first();
+    await codeInput.waitFor();
+    await codeInput.fill(await server.readSignInCode(identifier));
+    await codeInput.waitFor({ state: 'hidden' });
   }
 
   /** The preview's own files keep loading offline, as an installed app's would. */
@@ -79,6 +94,7 @@ export class BrowserDevice {
     const context = this.page.context();
     const previewFiles = `${getPreviewUrl()}/**`;
     if (!isOnline) {
+      await this.page.waitForFunction(() => document.fonts.status === 'loaded');
       await context.route(previewFiles, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );

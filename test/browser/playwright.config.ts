@@ -1,9 +1,9 @@
+import '../../scripts/loadEnvFile.ts';
+
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
-
-if (existsSync('.env')) process.loadEnvFile();
 
 // Not the port of `npm run dev`, so that both can run at once.
 const PREVIEW_PORT = Number(process.env.TEST_PREVIEW_PORT ?? 8083);
