@@ -71,6 +71,17 @@ describe('Journal tab', () => {
     expect(await screen.findByText('Sat, Jan 31, 2026')).toBeOnTheScreen();
   });
 
+  test('returns to the project list with one Back after an entry is saved', async () => {
+    const phone = await openPath('/projects');
+    await pressButton(/한빛아파트/);
+    await pressButton(/Mar 6/);
+    await saveEntryForm(phone);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
+  });
+
   test('marks an entry saved offline as pending', async () => {
     const phone = await openPath('/entry');
     phone.setOnline(false);

@@ -94,7 +94,7 @@ const ko: typeof en = {
   tabs: { journal: '작업일지' },
   empty: {
     title: '아직 현장이 없어요',
-    message: '일하는 현장을 만들고 공수와 일당을 기록해 보세요.',
+    message: '현장을 만들고 공수를 기록해 보세요.',
   },
   notLoaded: {
     title: '현장을 불러오지 못했어요',
