@@ -1,4 +1,6 @@
+import { MS_PER_SECOND } from '@harupum/domain/time';
 import { calculateWorkedMs } from '@harupum/domain/workUnits';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -7,12 +9,16 @@ import { Column } from '@/components/common/Column';
 import { Sheet } from '@/components/common/Sheet';
 import { SummaryCard } from '@/components/common/SummaryCard';
 import { WorkUnitsChips } from '@/components/journal/WorkUnitsChips';
+import { useTimeSource } from '@/contexts/TimeSourceContext';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import type { DayKey } from '@/store/journal/dayRecords';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { saveEntry } from '@/store/journal/journalThunks';
+
+// The chips appear where the clock button was, so a double tap would change the day's pay.
+const CHIP_INPUT_DELAY_MS = MS_PER_SECOND;
 
 interface ClockOutSummarySheetProps {
   dayKey: DayKey;
@@ -26,9 +32,12 @@ export function ClockOutSummarySheet({ dayKey, onClose }: ClockOutSummarySheetPr
   const { entry, attendances } = useAppSelector((state) =>
     selectDayRecords(state, dayKey.projectId, dayKey.date),
   );
-  const [saveWorkUnits] = useAction((workUnits: number) =>
-    dispatch(saveEntry(dayKey, { workUnits })),
-  );
+  const timeSource = useTimeSource();
+  const [openedAtMs] = useState(() => timeSource.now().getTime());
+  const [saveWorkUnits] = useAction(async (workUnits: number) => {
+    if (timeSource.now().getTime() - openedAtMs < CHIP_INPUT_DELAY_MS) return;
+    await dispatch(saveEntry(dayKey, { workUnits }));
+  });
 
   // The entry is gone when the server rejected the clock-out; Home's banner then says so.
   if (!entry) return null;

@@ -200,8 +200,19 @@ describe('clock-out summary', () => {
     expect(getPaySummary()).toHaveTextContent(/₩180,000/);
   });
 
+  test('ignores the second tap of a double tap that lands on a chip', async () => {
+    const phone = await renderSummary();
+    phone.timeSource.advance(300);
+
+    await fireEvent.press(screen.getByRole('radio', { name: '2.5' }));
+    await phone.runSync();
+
+    expect(getMondayRecords(phone).entry.workUnits).toBe(1);
+  });
+
   test('saves the units of a pressed chip', async () => {
     const phone = await renderSummary();
+    phone.timeSource.advance(1000);
 
     await fireEvent.press(screen.getByRole('radio', { name: '1.5' }));
 

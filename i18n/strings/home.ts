@@ -122,8 +122,8 @@ const ko: typeof en = {
     done: '확인',
   },
   review: {
-    bannerTitle: '{{date}} 퇴근 기록이 없어요',
-    bannerMessage: '{{time}} 퇴근으로 적어 뒀어요. 맞나요?',
+    bannerTitle: '{{date}} 확인 필요',
+    bannerMessage: '퇴근 기록이 없어 {{time}} 퇴근으로 적어 뒀어요.',
     action: '확인하기',
     title: '출퇴근 시간을 확인해 주세요',
     clockInTime: '출근 시간',
