@@ -36,14 +36,22 @@ async function sendRejectedClockIn(page: Page, t: Translate): Promise<void> {
     route.fulfill({ status: 422, json: { code: 'project_archived', message: 'Scripted error' } }),
   );
   await clickButton(page, t('home:clock.clockIn'));
-  await clickButton(page, t('home:location.decline'));
 }
 
 export const scenes: Scene[] = [
   { name: 'home', login: 'worker', path: '/' },
   { name: 'home-empty', login: 'newUser', path: '/' },
   { name: 'home-first-pull-failed', login: 'worker', path: '/', failingApiPath: '/sync' },
-  { ...OFFLINE_HOME, name: 'home-location-explanation', runSteps: clockIn },
+  {
+    ...OFFLINE_HOME,
+    name: 'home-location-explanation',
+    runSteps: async (page, t) => {
+      // Headless Chromium reports a permission that it was not granted as denied.
+      await page.evaluate("navigator.permissions.query = async () => ({ state: 'prompt' })");
+      await clockIn(page, t);
+      await page.getByText(t('home:location.message')).waitFor();
+    },
+  },
   {
     ...OFFLINE_HOME,
     name: 'home-clocked-in',
