@@ -1,0 +1,5 @@
+const en = {};
+
+const ko: typeof en = {};
+
+export const companyStrings = { en, ko };
