@@ -52,6 +52,15 @@ export const namespaces = {
   validation: validationStrings,
 };
 
+type NamespaceName = keyof typeof namespaces;
+export type AllNamespaces = ['common', ...NamespaceName[]];
+
+/** The argument of `useTranslation` for a table whose `namespace:key` labels span features. */
+export const ALL_NAMESPACES: AllNamespaces = [
+  'common',
+  ...(Object.keys(namespaces) as NamespaceName[]),
+];
+
 export const resources: Record<Language, ResourceLanguage> = {
   en: mapValues(namespaces, (strings) => strings.en),
   ko: mapValues(namespaces, (strings) => strings.ko),

@@ -3,11 +3,12 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import { JournalTab } from '@/components/journal/JournalTab';
+import type { AllNamespaces } from '@/i18n/resources';
 
 interface ProjectTab {
   /** The value of the route's `tab` parameter. */
   value: string;
-  label: ParseKeys<'projects'>;
+  label: ParseKeys<AllNamespaces>;
   isVisible: (project: Project) => boolean;
   /** Fills a `<Screen scrollable={false}>`, so it renders a `List`. */
   component: ComponentType<{ project: Project }>;
@@ -15,5 +16,10 @@ interface ProjectTab {
 
 /** In display order. The first tab is the default and is visible on every project. */
 export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
-  { value: 'journal', label: 'tabs.journal', isVisible: () => true, component: JournalTab },
+  {
+    value: 'journal',
+    label: 'projects:tabs.journal',
+    isVisible: () => true,
+    component: JournalTab,
+  },
 ];

@@ -10,19 +10,22 @@ import type { MutationContext, MutationHandlers } from '@/store/sync/mutationHan
 import type { Records } from '@/store/sync/records';
 
 // Mutation types and payloads are stored on the phone: renaming one needs a storage migration.
-type Payloads = AccountPayloads & AttendancePayloads & JournalPayloads & ProjectPayloads;
+export type MutationPayloads = AccountPayloads &
+  AttendancePayloads &
+  JournalPayloads &
+  ProjectPayloads;
 
-const handlers: MutationHandlers<Payloads> = {
+const handlers: MutationHandlers<MutationPayloads> = {
   ...accountMutations,
   ...attendanceMutations,
   ...journalMutations,
   ...projectMutations,
 };
 
-export type MutationType = keyof Payloads;
+export type MutationType = keyof MutationPayloads;
 
 export type Mutation<Types extends MutationType = MutationType> = {
-  [Type in Types]: { type: Type; payload: Payloads[Type] };
+  [Type in Types]: { type: Type; payload: MutationPayloads[Type] };
 }[Types];
 
 export function applyMutation<Type extends MutationType>(

@@ -1,0 +1,25 @@
+import {
+  describeDay,
+  describeWage,
+  type MutationDescribers,
+} from '@/components/sync/mutationDescribers';
+import type { JournalPayloads } from '@/store/journal/journalMutations';
+
+export const journalDescribers: MutationDescribers<JournalPayloads> = {
+  saveEntry: ({ input }, context) => ({
+    icon: 'document-text-outline',
+    title: context.t('sync:mutations.saveEntry'),
+    details: [
+      ...describeDay(input, context),
+      input.workUnits !== undefined &&
+        context.t('sync:details.units', { units: context.format.formatUnits(input.workUnits) }),
+      describeWage(input.wageKrw, context),
+      input.notes,
+    ],
+  }),
+  deleteEntry: ({ dayKey }, context) => ({
+    icon: 'trash-outline',
+    title: context.t('sync:mutations.deleteEntry'),
+    details: describeDay(dayKey, context),
+  }),
+};
