@@ -168,6 +168,7 @@ CREATE TABLE "memberships" (
 	"joined_at" timestamp(3) with time zone NOT NULL,
 	"left_at" timestamp(3) with time zone,
 	"removed_at" timestamp(3) with time zone,
+	"last_default_wage_krw" integer,
 	CONSTRAINT "memberships_project_id_user_id_pk" PRIMARY KEY("project_id","user_id")
 );
 --> statement-breakpoint

@@ -4,6 +4,7 @@ import {
   foreignKey,
   type ForeignKeyBuilder,
   index,
+  integer,
   type PgColumn,
   pgEnum,
   pgTable,
@@ -34,6 +35,8 @@ export const memberships = pgTable(
     leftAt: isoTimestamp(),
     /** When the leader last removed this member. Earlier invites do not admit them. */
     removedAt: isoTimestamp(),
+    /** The project's default wage at `leftAt`. A former member does not see later changes. */
+    lastDefaultWageKrw: integer(),
   },
   (table) => [
     primaryKey({ columns: [table.projectId, table.userId] }),
