@@ -7,6 +7,7 @@ import { registerHealthRoute } from './health/routes.ts';
 import { registerJournalEntryRoutes } from './journalEntries/routes.ts';
 import { registerProjectRoutes } from './projects/routes.ts';
 import { registerSyncRoute } from './sync/routes.ts';
+import { registerMembershipRoutes } from './memberships/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -23,5 +24,6 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerProjectRoutes(signedInScope, context);
     registerAttendanceRoutes(signedInScope, context);
     registerJournalEntryRoutes(signedInScope, context);
+    registerMembershipRoutes(signedInScope, context);
   });
 }

@@ -4,6 +4,7 @@ import type { Expense } from '@harupum/domain/expense';
 import type { JournalEntry } from '@harupum/domain/journalEntry';
 import type { Payment } from '@harupum/domain/payment';
 import type { Project } from '@harupum/domain/project';
+import type { Membership } from '@harupum/domain/membership';
 
 /** The record type of each resource that `GET /sync` replicates. */
 export interface ReplicatedRecords {
@@ -23,12 +24,14 @@ export type MonthRecords = {
 export interface Lists {
   account: User | null;
   projects: Project[];
+  memberships: Membership[];
 }
 export type ListName = keyof Lists;
 
 export const EMPTY_LISTS: Lists = {
   account: null,
   projects: [],
+  memberships: [],
 };
 
 export const LIST_NAMES = Object.keys(EMPTY_LISTS) as ListName[];
