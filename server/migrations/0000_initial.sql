@@ -275,6 +275,7 @@ CREATE TABLE "tbm_attendees" (
 	"report_id" uuid NOT NULL,
 	"user_id" uuid,
 	"confirmed_at" timestamp(3) with time zone,
+	"has_open_request" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "tbm_attendees_report_user_unique" UNIQUE("report_id","user_id")
 );
 --> statement-breakpoint

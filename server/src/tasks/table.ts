@@ -1,3 +1,4 @@
+import { taskSourceSchema, taskStatusSchema } from '@harupum/domain/task';
 import { sql } from 'drizzle-orm';
 import { check, date, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -5,8 +6,8 @@ import { users } from '../account/table.ts';
 import { isoTimestamp } from '../database/columns.ts';
 import { projectContentColumns } from '../projects/table.ts';
 
-export const taskSourceEnum = pgEnum('task_source', ['team', 'company']);
-export const taskStatusEnum = pgEnum('task_status', ['open', 'done']);
+export const taskSourceEnum = pgEnum('task_source', taskSourceSchema.enum);
+export const taskStatusEnum = pgEnum('task_status', taskStatusSchema.enum);
 
 export const tasks = pgTable(
   'tasks',

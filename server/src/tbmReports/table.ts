@@ -1,6 +1,8 @@
+import { tbmStatusSchema } from '@harupum/domain/tbmReport';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   date,
   index,
@@ -16,7 +18,7 @@ import { users } from '../account/table.ts';
 import { isoTimestamp } from '../database/columns.ts';
 import { projectContentColumns } from '../projects/table.ts';
 
-export const tbmStatusEnum = pgEnum('tbm_status', ['draft', 'submitted']);
+export const tbmStatusEnum = pgEnum('tbm_status', tbmStatusSchema.enum);
 
 export const tbmReports = pgTable(
   'tbm_reports',
@@ -55,6 +57,8 @@ export const tbmAttendees = pgTable(
     /** Null for an attendee who deleted their account. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     confirmedAt: isoTimestamp(),
+    /** True from a push message until the attendee confirms, so that edits send no further one. */
+    hasOpenRequest: boolean().notNull().default(false),
   },
   (table) => [
     unique('tbm_attendees_report_user_unique').on(table.reportId, table.userId),
