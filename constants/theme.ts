@@ -124,3 +124,11 @@ export const sizes = {
 export const iconSizes = { sm: 16, md: 22, lg: 26, xl: 34 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
+
+export const mapColors = {
+  sea: '#CFE0F5',
+  land: '#FBFAF5',
+  boundary: '#AEB8C8',
+  geofence: 'rgba(23, 71, 181, 0.14)',
+  overlay: 'rgba(255, 255, 255, 0.85)',
+} as const;

@@ -1,4 +1,5 @@
 const en = {
+  notificationChannel: 'Notifications',
   appName: 'Harupum',
   add: 'Add',
   back: 'Back',
@@ -40,6 +41,7 @@ const en = {
 };
 
 const ko: typeof en = {
+  notificationChannel: '알림',
   appName: '하루품',
   add: '추가',
   back: '뒤로',

@@ -6,11 +6,15 @@ import type { App, ServerContext } from './context.ts';
 import { registerHealthRoute } from './health/routes.ts';
 import { registerJournalEntryRoutes } from './journalEntries/routes.ts';
 import { registerProjectRoutes } from './projects/routes.ts';
+import { registerPushTokenRoute } from './pushTokens/routes.ts';
+import { registerRealtimeRoute } from './realtime/routes.ts';
 import { registerSyncRoute } from './sync/routes.ts';
 import { registerMembershipRoutes } from './memberships/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
+  await registerRealtimeRoute(app, context);
+
   await app.register(async (publicScope: App) => {
     registerHealthRoute(publicScope, context);
     registerSignInRoutes(publicScope, context);
@@ -20,6 +24,7 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     requireSignIn(signedInScope, context);
     registerSignOutRoute(signedInScope, context);
     registerAccountRoutes(signedInScope, context);
+    registerPushTokenRoute(signedInScope, context);
     registerSyncRoute(signedInScope, context);
     registerProjectRoutes(signedInScope, context);
     registerAttendanceRoutes(signedInScope, context);

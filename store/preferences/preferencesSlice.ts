@@ -9,12 +9,14 @@ export interface Preferences {
   /** Null follows the phone's language. */
   language: Language | null;
   isLocationExplained: boolean;
+  isNotificationPermissionRequested: boolean;
 }
 
 const initialState: Preferences = {
   lastProjectId: null,
   language: null,
   isLocationExplained: false,
+  isNotificationPermissionRequested: false,
 };
 
 export const preferencesSlice = createSlice({

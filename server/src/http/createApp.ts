@@ -37,6 +37,10 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: dependencies.trustedProxies,
+    // Java's HTTP client offers an HTTP/2 upgrade with ordinary requests, which must be ignored.
+    http: {
+      shouldUpgradeCallback: ({ headers }) => headers.upgrade?.toLowerCase() === 'websocket',
+    },
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 

@@ -7,6 +7,8 @@ export interface Job<Data = unknown> {
   name: string;
   /** A cron expression in UTC, for a job that recurs. */
   schedule?: string;
+  /** How many queued items one process runs at once. The default is 1. */
+  concurrency?: number;
   /** Retry and retention settings. */
   queueOptions?: QueueOptions;
   /** A rejection makes pg-boss retry, so `run` must be idempotent. */

@@ -1,4 +1,4 @@
-import { PgBoss } from 'pg-boss';
+import { type JobResult, PgBoss, type Job as QueuedJob } from 'pg-boss';
 
 import type { ServerContext, ServerDependencies } from '../context.ts';
 import type { Job } from './Job.ts';
@@ -16,22 +16,29 @@ export async function startJobQueue({ database, logger }: ServerDependencies): P
   return jobQueue;
 }
 
-async function runJob(context: ServerContext, job: Job, data: unknown): Promise<void> {
+async function runJob(
+  context: ServerContext,
+  job: Job,
+  { id, data }: QueuedJob<unknown>,
+): Promise<JobResult> {
   try {
     await job.run(context, data);
+    return { id, status: 'completed' };
   } catch (error) {
     context.logger.error({ err: error, jobName: job.name }, 'Job failed');
-    // pg-boss stores the thrown error, and the original can contain query parameters.
-    throw new Error(`Job ${job.name} failed; the server log has the cause`);
+    // The error can contain query parameters, so pg-boss does not get it to store.
+    return { id, status: 'failed' };
   }
 }
 
 /** Runs queued and scheduled jobs in this process. pg-boss gives each job to one process. */
 export async function startJobWorkers(context: ServerContext): Promise<void> {
   for (const job of JOBS) {
-    await context.jobQueue.work(job.name, async (queuedJobs) => {
-      for (const { data } of queuedJobs) await runJob(context, job, data);
-    });
+    await context.jobQueue.work(
+      job.name,
+      { batchSize: job.concurrency ?? 1, burstWhenBatchFull: true, perJobResults: true },
+      (queuedJobs) => Promise.all(queuedJobs.map((queuedJob) => runJob(context, job, queuedJob))),
+    );
     if (job.schedule) await context.jobQueue.schedule(job.name, job.schedule);
   }
 }

@@ -1,4 +1,5 @@
 import { autoCloseJob } from '../attendances/autoCloseJob.ts';
+import { deliverPushJob } from '../push/deliverPushJob.ts';
 import type { Job } from './Job.ts';
 
-export const JOBS: Job[] = [autoCloseJob];
+export const JOBS: Job[] = [autoCloseJob, deliverPushJob];
