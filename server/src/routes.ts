@@ -10,6 +10,8 @@ import { registerPushTokenRoute } from './pushTokens/routes.ts';
 import { registerRealtimeRoute } from './realtime/routes.ts';
 import { registerSyncRoute } from './sync/routes.ts';
 import { registerMembershipRoutes } from './memberships/routes.ts';
+import { registerInviteRoutes } from './invites/routes.ts';
+import { registerInvitePage } from './invites/invitePage.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -18,6 +20,7 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
   await app.register(async (publicScope: App) => {
     registerHealthRoute(publicScope, context);
     registerSignInRoutes(publicScope, context);
+    registerInvitePage(publicScope);
   });
 
   await app.register(async (signedInScope: App) => {
@@ -30,5 +33,6 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerAttendanceRoutes(signedInScope, context);
     registerJournalEntryRoutes(signedInScope, context);
     registerMembershipRoutes(signedInScope, context);
+    registerInviteRoutes(signedInScope, context);
   });
 }
