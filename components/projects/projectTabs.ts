@@ -1,15 +1,19 @@
-import type { Project } from '@harupum/domain/project';
+import { isLinkedProject, type Project } from '@harupum/domain/project';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import { JournalTab } from '@/components/journal/JournalTab';
 import type { AllNamespaces } from '@/i18n/resources';
+import { DocumentsTab } from '@/components/documents/DocumentsTab';
+import { selectUnreadDocumentCount } from '@/store/documents/documentSelectors';
+import type { RootState } from '@/store/types';
 
 interface ProjectTab {
   /** The value of the route's `tab` parameter. */
   value: string;
   label: ParseKeys<AllNamespaces>;
   isVisible: (project: Project) => boolean;
+  selectBadgeCount?: (state: RootState, projectId: string) => number;
   /** Fills a `<Screen scrollable={false}>`, so it renders a `List`. */
   component: ComponentType<{ project: Project }>;
 }
@@ -21,5 +25,12 @@ export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
     label: 'projects:tabs.journal',
     isVisible: () => true,
     component: JournalTab,
+  },
+  {
+    value: 'documents',
+    label: 'documents:tab',
+    isVisible: isLinkedProject,
+    selectBadgeCount: selectUnreadDocumentCount,
+    component: DocumentsTab,
   },
 ];

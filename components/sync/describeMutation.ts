@@ -8,6 +8,9 @@ import type {
   MutationDescription,
 } from '@/components/sync/mutationDescribers';
 import type { Mutation, MutationPayloads, MutationType } from '@/store/sync/mutations';
+import { documentDescribers } from '@/components/documents/documentDescribers';
+import { taskDescribers } from '@/components/tasks/taskDescribers';
+import { tbmDescribers } from '@/components/tbm/tbmDescribers';
 
 // A new mutation type fails the type check until it has a describer here.
 const describers: MutationDescribers<MutationPayloads> = {
@@ -15,6 +18,9 @@ const describers: MutationDescribers<MutationPayloads> = {
   ...attendanceDescribers,
   ...journalDescribers,
   ...projectDescribers,
+  ...documentDescribers,
+  ...taskDescribers,
+  ...tbmDescribers,
 };
 
 export function describeMutation<Type extends MutationType>(

@@ -12,6 +12,9 @@ import { registerSyncRoute } from './sync/routes.ts';
 import { registerMembershipRoutes } from './memberships/routes.ts';
 import { registerInviteRoutes } from './invites/routes.ts';
 import { registerInvitePage } from './invites/invitePage.ts';
+import { registerDocumentRoutes } from './documents/routes.ts';
+import { registerTaskRoutes } from './tasks/routes.ts';
+import { registerTbmReportRoutes } from './tbmReports/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -34,5 +37,8 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerJournalEntryRoutes(signedInScope, context);
     registerMembershipRoutes(signedInScope, context);
     registerInviteRoutes(signedInScope, context);
+    registerDocumentRoutes(signedInScope, context);
+    registerTaskRoutes(signedInScope, context);
+    registerTbmReportRoutes(signedInScope, context);
   });
 }

@@ -3,12 +3,18 @@ import type { ApiClient } from '@/services/apiClient';
 import { fetchProjects } from '@/services/projectService';
 import type { Lists } from '@/store/sync/records';
 import { fetchMemberships } from '@/services/membershipService';
+import { fetchDocuments } from '@/services/documentService';
+import { fetchRecentTasks } from '@/services/taskService';
+import { fetchRecentTbmReports } from '@/services/tbmReportService';
 
 export async function fetchLists(apiClient: ApiClient): Promise<Lists> {
-  const [account, projects, memberships] = await Promise.all([
+  const [account, projects, memberships, documents, tasks, tbmReports] = await Promise.all([
     fetchAccount(apiClient),
     fetchProjects(apiClient),
     fetchMemberships(apiClient),
+    fetchDocuments(apiClient),
+    fetchRecentTasks(apiClient),
+    fetchRecentTbmReports(apiClient),
   ]);
-  return { account, projects, memberships };
+  return { account, projects, memberships, documents, tasks, tbmReports };
 }

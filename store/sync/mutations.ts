@@ -8,18 +8,27 @@ import { journalMutations, type JournalPayloads } from '@/store/journal/journalM
 import { projectMutations, type ProjectPayloads } from '@/store/projects/projectMutations';
 import type { MutationContext, MutationHandlers } from '@/store/sync/mutationHandlers';
 import type { Records } from '@/store/sync/records';
+import { documentMutations, type DocumentPayloads } from '@/store/documents/documentMutations';
+import { taskMutations, type TaskPayloads } from '@/store/tasks/taskMutations';
+import { tbmMutations, type TbmPayloads } from '@/store/tbm/tbmMutations';
 
 // Mutation types and payloads are stored on the phone: renaming one needs a storage migration.
 export type MutationPayloads = AccountPayloads &
   AttendancePayloads &
   JournalPayloads &
-  ProjectPayloads;
+  ProjectPayloads &
+  DocumentPayloads &
+  TaskPayloads &
+  TbmPayloads;
 
 const handlers: MutationHandlers<MutationPayloads> = {
   ...accountMutations,
   ...attendanceMutations,
   ...journalMutations,
   ...projectMutations,
+  ...documentMutations,
+  ...taskMutations,
+  ...tbmMutations,
 };
 
 export type MutationType = keyof MutationPayloads;

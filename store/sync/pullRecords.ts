@@ -9,6 +9,7 @@ import { recordsPulled } from '@/store/sync/confirmedRecordsSlice';
 import { fetchLists } from '@/store/sync/fetchLists';
 import { LIST_NAMES, type Lists, type Records } from '@/store/sync/records';
 import type { AppThunk } from '@/store/types';
+import { deleteUnlistedDocumentFiles } from '@/store/documents/documentFiles';
 
 /** A list that did not change keeps its identity, so it is neither stored nor rendered again. */
 function applyLists(records: Records, lists: Lists): Records {
@@ -34,6 +35,9 @@ export function pullRecords(): AppThunk {
   return async (dispatch, getState, dependencies) => {
     const storage = getUserStorage(getState(), dependencies);
     const lists = await fetchLists(dependencies.apiClient);
+    await dispatch(
+      deleteUnlistedDocumentFiles(getState().confirmedRecords.documents, lists.documents),
+    );
 
     let page: SyncPage;
     do {

@@ -5,6 +5,9 @@ import type { JournalEntry } from '@harupum/domain/journalEntry';
 import type { Payment } from '@harupum/domain/payment';
 import type { Project } from '@harupum/domain/project';
 import type { Membership } from '@harupum/domain/membership';
+import type { CompanyDocument } from '@harupum/domain/document';
+import type { Task } from '@harupum/domain/task';
+import type { TbmReport } from '@harupum/domain/tbmReport';
 
 /** The record type of each resource that `GET /sync` replicates. */
 export interface ReplicatedRecords {
@@ -25,6 +28,9 @@ export interface Lists {
   account: User | null;
   projects: Project[];
   memberships: Membership[];
+  documents: CompanyDocument[];
+  tasks: Task[];
+  tbmReports: TbmReport[];
 }
 export type ListName = keyof Lists;
 
@@ -32,6 +38,9 @@ export const EMPTY_LISTS: Lists = {
   account: null,
   projects: [],
   memberships: [],
+  documents: [],
+  tasks: [],
+  tbmReports: [],
 };
 
 export const LIST_NAMES = Object.keys(EMPTY_LISTS) as ListName[];

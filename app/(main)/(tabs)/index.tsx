@@ -19,6 +19,7 @@ import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectAccount } from '@/store/account/accountSelectors';
 import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
 import { selectCurrentProject } from '@/store/projects/projectSelectors';
+import { UnreadDocumentsCard } from '@/components/documents/UnreadDocumentsCard';
 
 export default function HomeScreen() {
   const { t } = useTranslation('home');
@@ -48,6 +49,7 @@ export default function HomeScreen() {
     >
       <FailedItemsBanner />
       <AutoCloseBanner />
+      <UnreadDocumentsCard />
       {project ? (
         <>
           {openAttendance ? (
