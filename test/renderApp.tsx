@@ -1,6 +1,7 @@
 import { cleanup, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { toast } from 'sonner-native';
 
 import { AppProviders } from '@/components/AppProviders';
 
@@ -15,6 +16,12 @@ interface RenderAppOptions extends TestPhoneOptions {
   phone?: TestPhone;
 }
 
+async function unmountApp(): Promise<void> {
+  await cleanup();
+  // Toasts are module state, and would otherwise appear in the next test.
+  toast.dismiss();
+}
+
 /** Renders the routes in app/ at `path`. The router is global, so one app is mounted at a time. */
 export async function renderApp({
   path = '/',
@@ -22,7 +29,7 @@ export async function renderApp({
 }: RenderAppOptions = {}): Promise<TestPhone> {
   const phone = options.phone ?? (await createTestPhone(options));
   const { store, deviceServices, timeSource } = phone;
-  await cleanup();
+  await unmountApp();
   // Responses and timers update the store at any moment, so act() cannot wrap every update.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await render(
@@ -30,6 +37,6 @@ export async function renderApp({
       <ExpoRoot context={getMockContext('./app')} location={path} />
     </AppProviders>,
   );
-  phone.unmountApp = cleanup;
+  phone.unmountApp = unmountApp;
   return phone;
 }
