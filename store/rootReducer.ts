@@ -7,6 +7,7 @@ import { sessionSlice } from '@/store/session/sessionSlice';
 import { confirmedRecordsSlice } from '@/store/sync/confirmedRecordsSlice';
 import { queueSlice } from '@/store/sync/queueSlice';
 import { syncSlice } from '@/store/sync/syncSlice';
+import { uploadsSlice } from '@/store/photos/uploadsSlice';
 
 const combinedReducer = combineSlices(
   sessionSlice,
@@ -14,6 +15,7 @@ const combinedReducer = combineSlices(
   confirmedRecordsSlice,
   queueSlice,
   syncSlice,
+  uploadsSlice,
   onlineApi,
 );
 

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { useAutoClose } from '@/hooks/useAutoClose';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+import { useUploadTriggers } from '@/hooks/useUploadTriggers';
 
 // A screen that a link or a notification opens has the tabs below it, so Back leads to Home.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -9,6 +10,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MainLayout() {
   useSyncTriggers();
   useAutoClose();
+  useUploadTriggers();
 
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -1,4 +1,4 @@
-import { isLinkedProject, type Project } from '@harupum/domain/project';
+import { isCurrentMember, isLinkedProject, type Project } from '@harupum/domain/project';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
@@ -7,6 +7,8 @@ import type { AllNamespaces } from '@/i18n/resources';
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { selectUnreadDocumentCount } from '@/store/documents/documentSelectors';
 import type { RootState } from '@/store/types';
+import { PhotosTab } from '@/components/photos/PhotosTab';
+import { TeamTab } from '@/components/team/TeamTab';
 
 interface ProjectTab {
   /** The value of the route's `tab` parameter. */
@@ -26,6 +28,8 @@ export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
     isVisible: () => true,
     component: JournalTab,
   },
+  { value: 'photos', label: 'photos:tab', isVisible: () => true, component: PhotosTab },
+  { value: 'team', label: 'team:tab', isVisible: isCurrentMember, component: TeamTab },
   {
     value: 'documents',
     label: 'documents:tab',

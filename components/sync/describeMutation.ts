@@ -11,6 +11,7 @@ import type { Mutation, MutationPayloads, MutationType } from '@/store/sync/muta
 import { documentDescribers } from '@/components/documents/documentDescribers';
 import { taskDescribers } from '@/components/tasks/taskDescribers';
 import { tbmDescribers } from '@/components/tbm/tbmDescribers';
+import { photoDescribers } from '@/components/photos/photoDescribers';
 
 // A new mutation type fails the type check until it has a describer here.
 const describers: MutationDescribers<MutationPayloads> = {
@@ -21,6 +22,7 @@ const describers: MutationDescribers<MutationPayloads> = {
   ...documentDescribers,
   ...taskDescribers,
   ...tbmDescribers,
+  ...photoDescribers,
 };
 
 export function describeMutation<Type extends MutationType>(

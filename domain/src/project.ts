@@ -105,13 +105,17 @@ export function isLinkedProject(project: Pick<Project, 'companyId' | 'companyVer
   return project.companyId !== null && project.companyVerified;
 }
 
+export function isCurrentMember(project: Pick<Project, 'leftAt'>): boolean {
+  return project.leftAt === null;
+}
+
 /** Returns true when the project is not archived and the user is a current member. */
 export function isActiveProject(project: Pick<Project, 'status' | 'leftAt'>): boolean {
-  return project.status === 'active' && project.leftAt === null;
+  return project.status === 'active' && isCurrentMember(project);
 }
 
 export function isProjectLeader(project: Pick<Project, 'role' | 'leftAt'>): boolean {
-  return project.role === 'leader' && project.leftAt === null;
+  return project.role === 'leader' && isCurrentMember(project);
 }
 
 /** Returns the rule that forbids a journal record dated `date`, or null when it is allowed. */

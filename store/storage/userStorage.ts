@@ -3,6 +3,7 @@ import type { Preferences } from '@/store/preferences/preferencesSlice';
 import { JsonStorage } from '@/store/storage/JsonStorage';
 import type { QueueItem } from '@/store/sync/queueSlice';
 import type { Lists, MonthRecords } from '@/store/sync/records';
+import type { PhotoUpload } from '@/store/photos/uploadsSlice';
 
 const KEY_PREFIX = 'harupum:';
 
@@ -19,6 +20,8 @@ export interface UserStorage {
   lists: JsonStorage<Partial<Lists>>;
   /** By sequence number. */
   queueItems: JsonStorage<QueueItem>;
+  /** By photo id. */
+  photoUploads: JsonStorage<PhotoUpload>;
   sentSequence: StorageCell<number>;
   cursor: StorageCell<string>;
   preferences: StorageCell<Preferences>;
@@ -46,6 +49,7 @@ export function createUserStorage(keyValueStore: KeyValueStore, userId: string):
     months: new JsonStorage(keyValueStore, `${keyPrefix}month:`),
     lists: new JsonStorage(keyValueStore, `${keyPrefix}list:`),
     queueItems: new JsonStorage(keyValueStore, `${keyPrefix}queue:`),
+    photoUploads: new JsonStorage(keyValueStore, `${keyPrefix}photo:`),
     sentSequence: createStorageCell(keyValueStore, keyPrefix, 'sentSequence'),
     cursor: createStorageCell(keyValueStore, keyPrefix, 'cursor'),
     preferences: createStorageCell(keyValueStore, keyPrefix, 'preferences'),

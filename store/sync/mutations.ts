@@ -11,6 +11,7 @@ import type { Records } from '@/store/sync/records';
 import { documentMutations, type DocumentPayloads } from '@/store/documents/documentMutations';
 import { taskMutations, type TaskPayloads } from '@/store/tasks/taskMutations';
 import { tbmMutations, type TbmPayloads } from '@/store/tbm/tbmMutations';
+import { photoMutations, type PhotoPayloads } from '@/store/photos/photoMutations';
 
 // Mutation types and payloads are stored on the phone: renaming one needs a storage migration.
 export type MutationPayloads = AccountPayloads &
@@ -19,7 +20,8 @@ export type MutationPayloads = AccountPayloads &
   ProjectPayloads &
   DocumentPayloads &
   TaskPayloads &
-  TbmPayloads;
+  TbmPayloads &
+  PhotoPayloads;
 
 const handlers: MutationHandlers<MutationPayloads> = {
   ...accountMutations,
@@ -29,6 +31,7 @@ const handlers: MutationHandlers<MutationPayloads> = {
   ...documentMutations,
   ...taskMutations,
   ...tbmMutations,
+  ...photoMutations,
 };
 
 export type MutationType = keyof MutationPayloads;

@@ -10,6 +10,8 @@ import { selectIsHistoryLoaded } from '@/store/sync/syncSelectors';
 import { syncFailed, syncRequested, syncStarted, syncSucceeded } from '@/store/sync/syncSlice';
 import type { AppThunk } from '@/store/types';
 import { runExclusive } from '@/utils/runExclusive';
+import { selectSettledUploadIds } from '@/store/photos/photoSelectors';
+import { removeUploads } from '@/store/photos/uploadStorage';
 
 function isExpectedError(error: unknown): boolean {
   return (
@@ -22,9 +24,11 @@ function exchangeChanges(): AppThunk {
     // A pull rewrites whole months, so every stored month must be in memory first.
     if (!selectIsHistoryLoaded(getState())) await dispatch(loadHistory());
     await dispatch(replayQueue());
+    const settledUploadIds = selectSettledUploadIds(getState());
     await dispatch(pullRecords());
 
-    // Sent items stay visible through the queue until the pull has stored their results.
+    // Sent items and uploads stay in their queues until the pull has stored their results.
+    await dispatch(removeUploads(settledUploadIds));
     const { items, sentSequence } = getState().queue;
     await dispatch(removeQueueItems(items.filter((item) => item.sequence <= sentSequence)));
   };

@@ -20,6 +20,7 @@ import { selectAccount } from '@/store/account/accountSelectors';
 import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
 import { selectCurrentProject } from '@/store/projects/projectSelectors';
 import { UnreadDocumentsCard } from '@/components/documents/UnreadDocumentsCard';
+import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
 
 export default function HomeScreen() {
   const { t } = useTranslation('home');
@@ -48,6 +49,7 @@ export default function HomeScreen() {
       }
     >
       <FailedItemsBanner />
+      <FailedPhotosBanner />
       <AutoCloseBanner />
       <UnreadDocumentsCard />
       {project ? (
