@@ -1,7 +1,10 @@
 import { type RealtimeEvent, realtimeEventSchema } from '@harupum/domain/realtime';
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { Database } from '../database/database.ts';
 import type { Transaction } from '../database/transaction.ts';
+import { NotifyBatcher } from './NotifyBatcher.ts';
 
 export const REALTIME_CHANNEL = 'harupum_realtime';
 
@@ -19,15 +22,13 @@ export const channelMessageSchema = z.discriminatedUnion('kind', [
 ]);
 export type ChannelMessage = z.infer<typeof channelMessageSchema>;
 
+const getBatcher = memoize(
+  (database: Database) => new NotifyBatcher(database.$client, REALTIME_CHANNEL),
+);
+
 // NOTIFY inside the transaction would hold a cluster-wide lock while the commit is flushed.
 function notifyAfterCommit(transaction: Transaction, message: ChannelMessage): void {
-  transaction.afterCommit((database) =>
-    database.$client.query({
-      name: 'notify',
-      text: 'select pg_notify($1, $2)',
-      values: [REALTIME_CHANNEL, JSON.stringify(message)],
-    }),
-  );
+  transaction.afterCommit((database) => getBatcher(database).sendPayload(JSON.stringify(message)));
 }
 
 /** Sends `event` to every server process once `transaction` has committed. */
