@@ -7,9 +7,10 @@ import { signInUser } from '../api/signInUser.ts';
 import type { FeatureSeed, SeedContext } from './seedContext.ts';
 import { seedMemberships, seedProjects } from './seedProjects.ts';
 import { TEST_LOGINS } from './testLogins.ts';
+import { seedHistory } from './seedHistory.ts';
 
 /** One function per feature, run in this order. */
-const FEATURE_SEEDS: FeatureSeed[] = [seedMemberships];
+const FEATURE_SEEDS: FeatureSeed[] = [seedMemberships, seedHistory];
 
 async function seedUsers(server: ApiServer): Promise<SeedContext['users']> {
   const entries = Object.entries(TEST_LOGINS).map(async ([key, { identifier, name, trade }]) => [
