@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '@/components/common/ErrorState';
+import { Screen } from '@/components/common/Screen';
+import { Skeleton } from '@/components/common/Skeleton';
+import { TbmReportView } from '@/components/tbm/TbmReportView';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { isPermanentError } from '@/services/apiErrors';
+import { selectProject } from '@/store/projects/projectSelectors';
+import { useTbmReportQuery } from '@/store/teamHistoryApi';
+
+/** A report that the phone does not hold: an old one, or one that a push message announced. */
+export function OnlineTbmReport({ id }: { id: string }) {
+  const { t } = useTranslation('tbm');
+  const { currentData: report, error, isFetching, refetch } = useTbmReportQuery(id);
+  const project = useAppSelector((state) => report && selectProject(state, report.projectId));
+
+  if (report && project && !isPermanentError(error))
+    return <TbmReportView report={report} project={project} />;
+  return (
+    <Screen title={t('title')}>
+      {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+    </Screen>
+  );
+}

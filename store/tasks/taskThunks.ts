@@ -1,0 +1,18 @@
+import type { Task, TaskInput } from '@harupum/domain/task';
+
+import { deleteTask, putTask } from '@/services/taskService';
+import { enqueueMutations } from '@/store/sync/queueThunks';
+import { runOnlineAction } from '@/store/sync/runOnlineAction';
+import type { AppThunk } from '@/store/types';
+
+export function saveTask(id: string, input: TaskInput): AppThunk<Promise<Task>> {
+  return runOnlineAction((apiClient) => putTask(apiClient, id, input));
+}
+
+export function removeTask(id: string): AppThunk<Promise<null>> {
+  return runOnlineAction((apiClient) => deleteTask(apiClient, id));
+}
+
+export function saveTaskStatus({ id, projectId, title }: Task, status: Task['status']): AppThunk {
+  return enqueueMutations([{ type: 'saveTaskStatus', payload: { id, status, projectId, title } }]);
+}
