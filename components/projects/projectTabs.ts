@@ -9,6 +9,9 @@ import { selectUnreadDocumentCount } from '@/store/documents/documentSelectors';
 import type { RootState } from '@/store/types';
 import { PhotosTab } from '@/components/photos/PhotosTab';
 import { TeamTab } from '@/components/team/TeamTab';
+import { TasksTab } from '@/components/tasks/TasksTab';
+import { TbmTab } from '@/components/tbm/TbmTab';
+import { CompanyTasksTab } from '@/components/tasks/CompanyTasksTab';
 
 interface ProjectTab {
   /** The value of the route's `tab` parameter. */
@@ -28,13 +31,26 @@ export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
     isVisible: () => true,
     component: JournalTab,
   },
+  { value: 'tasks', label: 'tasks:tab', isVisible: isCurrentMember, component: TasksTab },
   { value: 'photos', label: 'photos:tab', isVisible: () => true, component: PhotosTab },
   { value: 'team', label: 'team:tab', isVisible: isCurrentMember, component: TeamTab },
+  {
+    value: 'tbm',
+    label: 'tbm:tab',
+    isVisible: (project) => project.type === 'team' && isCurrentMember(project),
+    component: TbmTab,
+  },
   {
     value: 'documents',
     label: 'documents:tab',
     isVisible: isLinkedProject,
     selectBadgeCount: selectUnreadDocumentCount,
     component: DocumentsTab,
+  },
+  {
+    value: 'company-tasks',
+    label: 'tasks:companyTab',
+    isVisible: (project) => isLinkedProject(project) && isCurrentMember(project),
+    component: CompanyTasksTab,
   },
 ];

@@ -8,9 +8,11 @@ import type { FeatureSeed, SeedContext } from './seedContext.ts';
 import { seedMemberships, seedProjects } from './seedProjects.ts';
 import { TEST_LOGINS } from './testLogins.ts';
 import { seedHistory } from './seedHistory.ts';
+import { seedTasks } from './seedTasks.ts';
+import { seedTbmReports } from './seedTbmReports.ts';
 
 /** One function per feature, run in this order. */
-const FEATURE_SEEDS: FeatureSeed[] = [seedMemberships, seedHistory];
+const FEATURE_SEEDS: FeatureSeed[] = [seedMemberships, seedHistory, seedTasks, seedTbmReports];
 
 async function seedUsers(server: ApiServer): Promise<SeedContext['users']> {
   const entries = Object.entries(TEST_LOGINS).map(async ([key, { identifier, name, trade }]) => [

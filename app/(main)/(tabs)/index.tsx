@@ -21,6 +21,8 @@ import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
 import { selectCurrentProject } from '@/store/projects/projectSelectors';
 import { UnreadDocumentsCard } from '@/components/documents/UnreadDocumentsCard';
 import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
+import { TbmConfirmationCards } from '@/components/tbm/TbmConfirmationCards';
+import { TodayTasksCard } from '@/components/tasks/TodayTasksCard';
 
 export default function HomeScreen() {
   const { t } = useTranslation('home');
@@ -65,6 +67,8 @@ export default function HomeScreen() {
           ) : (
             <TodayCard project={project} today={today} />
           )}
+          <TbmConfirmationCards />
+          <TodayTasksCard />
           <MonthSummaryCard period={getPeriod(today)} />
         </>
       ) : (
