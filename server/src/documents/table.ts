@@ -1,10 +1,11 @@
+import { documentTypeSchema } from '@harupum/domain/document';
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { companies } from '../companies/table.ts';
 import { isoTimestamp } from '../database/columns.ts';
 import { referenceMembership } from '../memberships/table.ts';
 
-export const documentTypeEnum = pgEnum('document_type', ['contract', 'payslip']);
+export const documentTypeEnum = pgEnum('document_type', documentTypeSchema.enum);
 
 export const documents = pgTable(
   'documents',
