@@ -1,0 +1,45 @@
+import { isActiveProject, isProjectLeader, type Project } from '@harupum/domain/project';
+import { getWorkDate } from '@harupum/domain/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/common/Banner';
+import { Card } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { CompanyRow } from '@/components/company/CompanyRow';
+import { LinkCompanySheet } from '@/components/company/LinkCompanySheet';
+import { useFormat } from '@/hooks/useFormat';
+
+/** A team project's company or, while it has none, the leader's way to link one. */
+export function CompanyLinkCard({ project }: { project: Project }) {
+  const { t } = useTranslation('company');
+  const { formatFullDate } = useFormat();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  if (project.linkedAt !== null) {
+    const date = formatFullDate(getWorkDate(project.linkedAt));
+    return project.companyVerified ? (
+      <Card>
+        <CompanyRow project={project} caption={t('linkedSince', { date })} />
+      </Card>
+    ) : (
+      <Banner tone="warning" message={t('unverified', { name: project.companyName })} />
+    );
+  }
+  if (!isProjectLeader(project) || !isActiveProject(project)) return null;
+
+  return (
+    <Card>
+      <ListRow
+        icon="business-outline"
+        tone="accent"
+        title={t('link.title')}
+        subtitle={t('link.subtitle')}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      {isSheetVisible && (
+        <LinkCompanySheet project={project} onClose={() => setIsSheetVisible(false)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { ErrorState } from '@/components/common/ErrorState';
+import { ListRow } from '@/components/common/ListRow';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { colors } from '@/constants/theme';
+import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useAction } from '@/hooks/useAction';
+import type { DocumentFile } from '@/hooks/useDocumentFile';
+
+/** The PDF's pages, or the progress or the failure of its download. */
+export function DocumentPages({ file }: { file: DocumentFile }) {
+  const { t } = useTranslation('documents');
+  const { PdfView } = useDeviceServices();
+  const [handleLoad] = useAction(file.markRendered);
+  const [handleError] = useAction(file.discardFile);
+  const { state, progress } = file;
+
+  if (state.status === 'failed') {
+    return <ErrorState error={state.error} onRetry={file.retryDownload} />;
+  }
+  if (state.status === 'downloading') {
+    return (
+      <Card>
+        <ListRow
+          icon="cloud-download-outline"
+          title={t('viewer.downloading')}
+          value={`${Math.round(progress * 100)}%`}
+        />
+        <ProgressBar value={progress} max={1} label={t('viewer.downloading')} />
+      </Card>
+    );
+  }
+  return <PdfView uri={state.uri} style={styles.pages} onLoad={handleLoad} onError={handleError} />;
+}
+
+const styles = StyleSheet.create({
+  pages: { flex: 1, backgroundColor: colors.hairline },
+});

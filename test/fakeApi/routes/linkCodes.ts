@@ -1,0 +1,11 @@
+import { LINK_CODE_TTL_MS, linkCodeInputSchema } from '@harupum/domain/linkCode';
+import { addMilliseconds } from '@harupum/domain/time';
+
+import type { FakeRoutes } from '../fakeRoute';
+
+export const routes: FakeRoutes = {
+  'POST /link-codes': ({ account, body, now }) => {
+    account.getTable('projects').get(linkCodeInputSchema.parse(body).projectId);
+    return { code: 'KLMN6789', expiresAt: addMilliseconds(now, LINK_CODE_TTL_MS) };
+  },
+};
