@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Toaster as SonnerToaster } from 'sonner-native';
 
 import { Icon } from '@/components/common/Icon';
-import { colors, radii, typography } from '@/constants/theme';
+import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -56,6 +56,8 @@ export function Toaster({ inModal = false }: { inModal?: boolean }) {
         style: styles.toast,
         titleStyle: styles.title,
         descriptionStyle: styles.description,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: styles.actionText,
       }}
     />
   );
@@ -65,4 +67,11 @@ const styles = StyleSheet.create({
   toast: { borderRadius: radii.md, backgroundColor: colors.text },
   title: { ...typography.bodyBold, fontWeight: 'normal', color: colors.textInverse },
   description: { ...typography.caption, color: colors.textInverseSecondary },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
+  },
+  actionText: { ...typography.label, fontWeight: 'normal', color: colors.text },
 });

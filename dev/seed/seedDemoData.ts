@@ -10,9 +10,18 @@ import { TEST_LOGINS } from './testLogins.ts';
 import { seedHistory } from './seedHistory.ts';
 import { seedTasks } from './seedTasks.ts';
 import { seedTbmReports } from './seedTbmReports.ts';
+import { seedTeamAttendances } from './seedTeamAttendances.ts';
+import { seedPhotos } from './seedPhotos.ts';
 
 /** One function per feature, run in this order. */
-const FEATURE_SEEDS: FeatureSeed[] = [seedMemberships, seedHistory, seedTasks, seedTbmReports];
+const FEATURE_SEEDS: FeatureSeed[] = [
+  seedMemberships,
+  seedHistory,
+  seedTasks,
+  seedTbmReports,
+  seedTeamAttendances,
+  seedPhotos,
+];
 
 async function seedUsers(server: ApiServer): Promise<SeedContext['users']> {
   const entries = Object.entries(TEST_LOGINS).map(async ([key, { identifier, name, trade }]) => [

@@ -15,6 +15,7 @@ import { registerInvitePage } from './invites/invitePage.ts';
 import { registerDocumentRoutes } from './documents/routes.ts';
 import { registerTaskRoutes } from './tasks/routes.ts';
 import { registerTbmReportRoutes } from './tbmReports/routes.ts';
+import { registerPhotoRoutes } from './photos/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -40,5 +41,6 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerDocumentRoutes(signedInScope, context);
     registerTaskRoutes(signedInScope, context);
     registerTbmReportRoutes(signedInScope, context);
+    registerPhotoRoutes(signedInScope, context);
   });
 }
