@@ -12,6 +12,7 @@ import { seedTasks } from './seedTasks.ts';
 import { seedTbmReports } from './seedTbmReports.ts';
 import { seedTeamAttendances } from './seedTeamAttendances.ts';
 import { seedPhotos } from './seedPhotos.ts';
+import { seedCompany } from './seedCompany.ts';
 
 /** One function per feature, run in this order. */
 const FEATURE_SEEDS: FeatureSeed[] = [
@@ -21,6 +22,7 @@ const FEATURE_SEEDS: FeatureSeed[] = [
   seedTbmReports,
   seedTeamAttendances,
   seedPhotos,
+  seedCompany,
 ];
 
 async function seedUsers(server: ApiServer): Promise<SeedContext['users']> {

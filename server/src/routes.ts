@@ -16,6 +16,11 @@ import { registerDocumentRoutes } from './documents/routes.ts';
 import { registerTaskRoutes } from './tasks/routes.ts';
 import { registerTbmReportRoutes } from './tbmReports/routes.ts';
 import { registerPhotoRoutes } from './photos/routes.ts';
+import { registerLinkCodeRoute } from './linkCodes/routes.ts';
+import { requireVerifiedCompany } from './companies/authentication.ts';
+import { registerCompanyProjectRoutes } from './companies/projectRoutes.ts';
+import { registerCompanyTaskRoutes } from './companies/taskRoutes.ts';
+import { registerCompanyDocumentRoutes } from './companies/documentRoutes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -42,5 +47,13 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerTaskRoutes(signedInScope, context);
     registerTbmReportRoutes(signedInScope, context);
     registerPhotoRoutes(signedInScope, context);
+    registerLinkCodeRoute(signedInScope, context);
+  });
+
+  await app.register(async (companyScope: App) => {
+    requireVerifiedCompany(companyScope, context);
+    registerCompanyProjectRoutes(companyScope, context);
+    registerCompanyTaskRoutes(companyScope, context);
+    registerCompanyDocumentRoutes(companyScope, context);
   });
 }
