@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Invite } from '@harupum/domain/invite';
 import type { Project, ProjectInput } from '@harupum/domain/project';
-import { addDays, createTimestamp } from '@harupum/domain/time';
-import { memberships } from '@harupum/server/memberships/table';
+import { addDays, addMilliseconds, createTimestamp, MS_PER_MINUTE } from '@harupum/domain/time';
 import { omit } from 'es-toolkit';
 
 import { requireSuccess } from '../api/ApiClient.ts';
@@ -48,20 +48,20 @@ export async function seedProjects(context: SeedContext): Promise<DemoProjects> 
   };
 }
 
+/** The members join with one invite, a minute apart, on the project's first morning. */
 export async function seedMemberships({
-  server,
+  timeSource,
+  users,
   teamProject,
   teamMembers,
 }: SeedContext & DemoProjects): Promise<void> {
-  const joinedAt = createTimestamp(teamProject.startDate, '06:30');
-  await server.context.database
-    .insert(memberships)
-    .values(
-      teamMembers.map(({ id }) => ({
-        projectId: teamProject.id,
-        userId: id,
-        role: 'member' as const,
-        joinedAt,
-      })),
-    );
+  const invitedAt = createTimestamp(teamProject.startDate, '06:30');
+  timeSource.fixedTime = invitedAt;
+  const invite = await requireSuccess<Invite>(
+    users.leader.post('/invites', { projectId: teamProject.id }),
+  );
+  for (const [index, member] of teamMembers.entries()) {
+    timeSource.fixedTime = addMilliseconds(invitedAt, index * MS_PER_MINUTE);
+    await requireSuccess(member.post('/memberships', { inviteCode: invite.code }));
+  }
 }

@@ -6,5 +6,14 @@ export function buildMembership(
   fields: Pick<Membership, 'projectId'> & Partial<Membership>,
 ): Membership {
   const { id: userId, name, trade, createdAt } = buildUser();
-  return { userId, name, trade, role: 'leader', joinedAt: createdAt, leftAt: null, ...fields };
+  return {
+    userId,
+    name,
+    trade,
+    role: 'leader',
+    joinedAt: createdAt,
+    leftAt: null,
+    latestAttendance: null,
+    ...fields,
+  };
 }

@@ -2,6 +2,9 @@ import { accountInputSchema, applyAccountInput, userSchema } from '@harupum/doma
 
 import type { App, ServerContext } from '../context.ts';
 import { runTransaction } from '../database/transaction.ts';
+import { noContentSchema } from '../http/responses.ts';
+import { runSyncWrite } from '../sync/syncWrite.ts';
+import { deleteAccount } from './deleteAccount.ts';
 import { getUser, lockUser, updateUser } from './queries.ts';
 
 export function registerAccountRoutes(app: App, context: ServerContext): void {
@@ -26,5 +29,19 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
         await updateUser(transaction, user);
         return user;
       }),
+  );
+
+  app.delete(
+    '/account',
+    {
+      schema: {
+        summary: "Delete the caller's account, records and files",
+        response: { 204: noContentSchema },
+      },
+    },
+    async ({ userId }, reply) => {
+      await runSyncWrite(context, userId, (write) => deleteAccount(write, context.fileStorage));
+      return reply.code(204).send();
+    },
   );
 }

@@ -3,6 +3,7 @@ import { and, eq, isNull, or } from 'drizzle-orm';
 
 import { requireProjectAccess } from '../access/projectAccess.ts';
 import { attendances } from '../attendances/table.ts';
+import type { Transaction } from '../database/transaction.ts';
 import { expenses } from '../expenses/table.ts';
 import type { FileStorage } from '../files/FileStorage.ts';
 import { invites } from '../invites/table.ts';
@@ -18,6 +19,7 @@ import { hasTombstone, insertTombstones } from '../sync/tombstones.ts';
 import { tasks } from '../tasks/table.ts';
 import { tbmReports } from '../tbmReports/table.ts';
 import { lockProject, updateProject } from './queries.ts';
+import { EMPTY_SITE } from './redactProject.ts';
 import { projects } from './table.ts';
 
 // Expenses precede their entries, whose cascade would delete them without returning the ids.
@@ -82,10 +84,34 @@ async function deleteTeam(write: SyncWrite, projectId: string): Promise<void> {
   }
 }
 
+/** Deletes a locked project's row once no membership and no company refers to it. */
+export async function deleteProjectIfUnused(
+  transaction: Transaction,
+  projectId: string,
+): Promise<void> {
+  if ((await transaction.$count(memberships, eq(memberships.projectId, projectId))) > 0) return;
+  await transaction
+    .delete(projects)
+    .where(and(eq(projects.id, projectId), isNull(projects.companyId)));
+}
+
 /**
  * Deletes the leader's own records and the team content. The project's row stays, without an
- * owner, while it has former members, because their journals refer to it.
+ * owner or a site, while it has former members, because their journals refer to it.
  */
+export async function deleteLockedProject(
+  write: SyncWrite,
+  projectId: string,
+  fileStorage: FileStorage,
+): Promise<void> {
+  await deletePhotos(write, projectId, fileStorage);
+  await deleteOwnRecords(write, projectId);
+  await deleteTeam(write, projectId);
+  await updateProject(write.transaction, projectId, { ...EMPTY_SITE, ownerId: null });
+  await deleteProjectIfUnused(write.transaction, projectId);
+}
+
+/** Deletes an unlinked project that the user leads. A repeat changes nothing. */
 export async function deleteProject(
   write: SyncWrite,
   projectId: string,
@@ -100,18 +126,5 @@ export async function deleteProject(
   if (project.companyId !== null) {
     throw new DomainError('project_linked', 'A linked project can be archived but not deleted');
   }
-
-  await deletePhotos(write, projectId, fileStorage);
-  await deleteOwnRecords(write, projectId);
-  await deleteTeam(write, projectId);
-
-  const formerMemberCount = await transaction.$count(
-    memberships,
-    eq(memberships.projectId, projectId),
-  );
-  if (formerMemberCount > 0) {
-    await updateProject(transaction, projectId, { ownerId: null });
-  } else {
-    await transaction.delete(projects).where(eq(projects.id, projectId));
-  }
+  await deleteLockedProject(write, projectId, fileStorage);
 }

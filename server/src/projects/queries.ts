@@ -16,6 +16,9 @@ export interface MembershipKey {
 type ProjectRow = typeof projects.$inferInsert;
 type ProjectStatement = { execute(values: Partial<MembershipKey>): Promise<Project[]> };
 
+/** The project's default wage; for a former member, its value when they left. */
+export const visibleDefaultWageKrw = sql<number>`coalesce(${memberships.lastDefaultWageKrw}, ${projects.defaultWageKrw})`;
+
 function prepareProjectQuery(
   name: string,
   filter?: SQL,
@@ -24,6 +27,7 @@ function prepareProjectQuery(
     database
       .select({
         ...getTableColumns(projects),
+        defaultWageKrw: visibleDefaultWageKrw,
         companyName: companies.name,
         companyVerified: sql<boolean>`coalesce(${companies.verified}, false)`,
         role: memberships.role,

@@ -16,6 +16,7 @@ import {
   createTestWorker,
   NOW,
   timeSource,
+  TODAY,
 } from '../../../test/server/fixtures.ts';
 import { listItems } from '../../../test/server/journal.ts';
 
@@ -156,7 +157,10 @@ for (const method of ['put', 'delete'] as const) {
 for (const [role, expectedProjects] of [
   ['leader', [{ role: 'leader', leftAt: null }]],
   ['member', [{ role: 'member', leftAt: null }]],
-  ['formerMember', [{ role: 'member', leftAt: NOW }]],
+  [
+    'formerMember',
+    [{ role: 'member', leftAt: NOW, ownerId: null, startDate: TODAY, endDate: TODAY }],
+  ],
   ['outsider', []],
 ] as const) {
   test(`GET /projects reflects the membership of ${role}`, async () => {

@@ -8,6 +8,7 @@ import { noContentSchema } from '../http/responses.ts';
 import { runSyncWrite } from '../sync/syncWrite.ts';
 import { deleteProject } from './deleteProject.ts';
 import { listProjects } from './queries.ts';
+import { redactProject } from './redactProject.ts';
 import { saveProject } from './saveProject.ts';
 
 export function registerProjectRoutes(app: App, context: ServerContext): void {
@@ -20,7 +21,7 @@ export function registerProjectRoutes(app: App, context: ServerContext): void {
       },
     },
     async ({ userId }) => ({
-      items: await listProjects(context.database, userId),
+      items: (await listProjects(context.database, userId)).map(redactProject),
       nextCursor: null,
     }),
   );
