@@ -2,12 +2,15 @@ import { isProjectLeader, type Project } from '@harupum/domain/project';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
+import { VerifiedCompanyChip } from '@/components/company/VerifiedCompanyChip';
 import { PROJECT_TABS } from '@/components/projects/projectTabs';
 import { getProjectKind } from '@/components/projects/ProjectTags';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { ALL_NAMESPACES } from '@/i18n/resources';
 
 interface ProjectDetailProps {
@@ -20,6 +23,10 @@ export function ProjectDetail({ project, tabValue }: ProjectDetailProps) {
   const { t } = useTranslation(ALL_NAMESPACES);
   const tabs = PROJECT_TABS.filter((tab) => tab.isVisible(project));
   const selectedTab = tabs.find((tab) => tab.value === tabValue) ?? PROJECT_TABS[0];
+  const badgeCounts = useAppSelector(
+    (state) => tabs.map((tab) => tab.selectBadgeCount?.(state, project.id)),
+    shallowEqual,
+  );
 
   function openEditForm(): void {
     router.push({ pathname: '/project/[id]/edit', params: { id: project.id } });
@@ -38,11 +45,18 @@ export function ProjectDetail({ project, tabValue }: ProjectDetailProps) {
         )
       }
       subheader={
-        <SegmentedTabs
-          tabs={tabs.map(({ value, label }) => ({ value, label: t(label) }))}
-          value={selectedTab.value}
-          onChange={(tab) => router.setParams({ tab })}
-        />
+        <>
+          <VerifiedCompanyChip project={project} />
+          <SegmentedTabs
+            tabs={tabs.map(({ value, label }, index) => ({
+              value,
+              label: t(label),
+              badgeCount: badgeCounts[index],
+            }))}
+            value={selectedTab.value}
+            onChange={(tab) => router.setParams({ tab })}
+          />
+        </>
       }
     >
       <selectedTab.component key={project.id} project={project} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/common/Row';
 import { StatusChip, type StatusChipProps } from '@/components/common/StatusChip';
+import { VerifiedCompanyChip } from '@/components/company/VerifiedCompanyChip';
 
 type ProjectKind = Project['type'] | 'linked';
 
@@ -23,6 +24,7 @@ export function ProjectTags({ project }: { project: Project }) {
   return (
     <Row wrap>
       <StatusChip {...PROJECT_KIND_STYLES[kind]} label={t(`kinds.${kind}`)} />
+      <VerifiedCompanyChip project={project} />
       {project.status === 'archived' && <StatusChip icon="archive" label={t('archived')} />}
       {project.leftAt !== null && <StatusChip icon="exit" label={t('formerMember')} />}
     </Row>

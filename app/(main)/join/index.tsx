@@ -1,0 +1,5 @@
+import { JoinTeamFlow } from '@/components/team/JoinTeamFlow';
+
+export default function JoinTeamScreen() {
+  return <JoinTeamFlow />;
+}

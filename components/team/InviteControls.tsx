@@ -1,0 +1,70 @@
+import type { Invite } from '@harupum/domain/invite';
+import type { Project } from '@harupum/domain/project';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Column } from '@/components/common/Column';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { Row } from '@/components/common/Row';
+import { InviteSheet } from '@/components/team/InviteSheet';
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useGetInvitesQuery } from '@/store/team/inviteApi';
+import { createInvite, revokeProjectInvites } from '@/store/team/teamThunks';
+
+/** Creates an invite. Earlier codes cannot be displayed again, so they are revoked together. */
+export function InviteControls({ project }: { project: Project }) {
+  const { t } = useTranslation('team');
+  const dispatch = useAppDispatch();
+  const { data: validInvites = [] } = useGetInvitesQuery(project.id);
+  const [invite, setInvite] = useState<Invite | null>(null);
+  const [isRevoking, setIsRevoking] = useState(false);
+  const [openNewInvite, isCreating] = useAction(async () =>
+    setInvite(await dispatch(createInvite(project.id))),
+  );
+
+  async function revokeAllInvites(): Promise<void> {
+    await dispatch(revokeProjectInvites(project.id));
+    toast.success(t('revokeAll.done'));
+  }
+
+  return (
+    <Column gap="none">
+      <Button
+        icon="person-add"
+        label={t('invite.action')}
+        loading={isCreating}
+        onPress={openNewInvite}
+      />
+      {validInvites.length > 0 && (
+        <Row justify="space-between" wrap>
+          <AppText variant="caption" tone="secondary">
+            {t('invite.validCount', { count: validInvites.length })}
+          </AppText>
+          <Button
+            variant="plain"
+            compact
+            label={t('revokeAll.action')}
+            disabled={isCreating}
+            onPress={() => setIsRevoking(true)}
+          />
+        </Row>
+      )}
+      {invite && (
+        <InviteSheet invite={invite} projectName={project.name} onClose={() => setInvite(null)} />
+      )}
+      <ConfirmSheet
+        visible={isRevoking}
+        destructive
+        title={t('revokeAll.title')}
+        message={t('revokeAll.message')}
+        confirmLabel={t('revokeAll.confirm')}
+        onConfirm={revokeAllInvites}
+        onClose={() => setIsRevoking(false)}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Invite } from '@harupum/domain/invite';
+import type { Membership, MembershipParams } from '@harupum/domain/membership';
+
+import { deleteInvite, deleteProjectInvites, postInvite } from '@/services/inviteService';
+import { deleteMembership, patchMembership, postMembership } from '@/services/membershipService';
+import { runOnlineAction } from '@/store/sync/runOnlineAction';
+import type { AppThunk } from '@/store/types';
+
+export function createInvite(projectId: string): AppThunk<Promise<Invite>> {
+  return runOnlineAction((apiClient) => postInvite(apiClient, projectId));
+}
+
+export function revokeInvite(code: string): AppThunk<Promise<null>> {
+  return runOnlineAction((apiClient) => deleteInvite(apiClient, code));
+}
+
+export function revokeProjectInvites(projectId: string): AppThunk<Promise<null>> {
+  return runOnlineAction((apiClient) => deleteProjectInvites(apiClient, projectId));
+}
+
+export function joinTeam(inviteCode: string): AppThunk<Promise<Membership>> {
+  return runOnlineAction((apiClient) => postMembership(apiClient, inviteCode));
+}
+
+/** Leaves the team when `member` is the user, and otherwise removes `member`. */
+export function endMembership(member: MembershipParams): AppThunk<Promise<null>> {
+  return runOnlineAction((apiClient) => deleteMembership(apiClient, member));
+}
+
+export function transferLeaderRole(member: MembershipParams): AppThunk<Promise<Membership>> {
+  return runOnlineAction((apiClient) => patchMembership(apiClient, member, 'leader'));
+}
