@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAction } from '@/hooks/useAction';
 
-type LocationFailure = 'denied' | 'unavailable' | 'inaccurate';
+export type LocationFailure = 'denied' | 'unavailable' | 'inaccurate';
 
 interface SiteLocation {
   requestLocation: () => void;
