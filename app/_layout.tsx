@@ -4,6 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import { Toaster } from '@/components/common/Toaster';
 import { useAppStart } from '@/hooks/useAppStart';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useIncomingLinks } from '@/hooks/useIncomingLinks';
+import { usePushNotifications } from '@/hooks/usePushNotifications';
+import { useRealtime } from '@/hooks/useRealtime';
 import { selectHasProfile } from '@/store/account/accountSelectors';
 import { selectIsSignedIn } from '@/store/session/sessionSelectors';
 
@@ -13,6 +16,9 @@ export default function RootLayout() {
   const isReady = useAppStart();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasProfile = useAppSelector(selectHasProfile);
+  useRealtime();
+  usePushNotifications();
+  useIncomingLinks(isReady && isSignedIn && hasProfile);
   if (!isReady) return null;
 
   return (
