@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useAutoClose } from '@/hooks/useAutoClose';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 import { useUploadTriggers } from '@/hooks/useUploadTriggers';
+import { useClockOutReminder } from '@/hooks/useClockOutReminder';
 
 // A screen that a link or a notification opens has the tabs below it, so Back leads to Home.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -11,6 +12,7 @@ export default function MainLayout() {
   useSyncTriggers();
   useAutoClose();
   useUploadTriggers();
+  useClockOutReminder();
 
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -23,6 +23,8 @@ import { UnreadDocumentsCard } from '@/components/documents/UnreadDocumentsCard'
 import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
 import { TbmConfirmationCards } from '@/components/tbm/TbmConfirmationCards';
 import { TodayTasksCard } from '@/components/tasks/TodayTasksCard';
+import { SettingsButton } from '@/components/settings/SettingsButton';
+import { Row } from '@/components/common/Row';
 
 export default function HomeScreen() {
   const { t } = useTranslation('home');
@@ -39,7 +41,12 @@ export default function HomeScreen() {
       {...refresh}
       title={formatDate(today)}
       subtitle={t('greeting', { name: account?.name })}
-      headerAction={<SyncStatusChip />}
+      headerAction={
+        <Row gap="sm">
+          <SyncStatusChip />
+          <SettingsButton />
+        </Row>
+      }
       footer={
         project && (
           <ClockControls
