@@ -10,7 +10,6 @@ import { TEST_LOGINS } from './testLogins.ts';
 import { seedHistory } from './seedHistory.ts';
 import { seedTasks } from './seedTasks.ts';
 import { seedTbmReports } from './seedTbmReports.ts';
-import { seedTeamAttendances } from './seedTeamAttendances.ts';
 import { seedPhotos } from './seedPhotos.ts';
 import { seedCompany } from './seedCompany.ts';
 
@@ -20,7 +19,6 @@ const FEATURE_SEEDS: FeatureSeed[] = [
   seedHistory,
   seedTasks,
   seedTbmReports,
-  seedTeamAttendances,
   seedPhotos,
   seedCompany,
 ];
