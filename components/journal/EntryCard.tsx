@@ -2,7 +2,9 @@ import type { Attendance } from '@harupum/domain/attendance';
 import type { JournalEntry } from '@harupum/domain/journalEntry';
 import type { Project } from '@harupum/domain/project';
 import { getWorkDate } from '@harupum/domain/time';
+import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 
 import { AttendanceStatusChips } from '@/components/attendance/AttendanceStatusChips';
 import { AppText } from '@/components/common/AppText';
@@ -13,18 +15,23 @@ import { StatusChip } from '@/components/common/StatusChip';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { selectDayRecords, selectIsDayPending } from '@/store/journal/journalSelectors';
+import { selectEntryPhotoIds } from '@/store/photos/photoSelectors';
 
-interface EntryCardProps {
+interface EntryCardProps extends Pick<ViewProps, 'style'> {
   entry: JournalEntry;
   project: Project;
   onPress: () => void;
 }
 
-export function EntryCard({ entry, project, onPress }: EntryCardProps) {
-  const { t } = useTranslation('journal');
+export function EntryCard({ entry, project, onPress, style }: EntryCardProps) {
+  const { t } = useTranslation(['journal', 'calendar']);
   const { formatDate, formatMoney, formatTime, formatUnits } = useFormat();
   const day = useAppSelector((state) => selectDayRecords(state, entry.projectId, entry.date));
   const isPending = useAppSelector((state) => selectIsDayPending(state, entry));
+  const photoCount = useAppSelector(
+    (state) => selectEntryPhotoIds(state, entry.projectId, entry.date).length,
+  );
+  const expensesKrw = sumBy(day.expenses, (expense) => expense.amountKrw);
   const isDayOff = entry.workUnits === 0 && day.attendances.length === 0;
 
   function formatTimeRange({ clockInAt, clockOutAt }: Attendance): string {
@@ -36,7 +43,7 @@ export function EntryCard({ entry, project, onPress }: EntryCardProps) {
   }
 
   return (
-    <Card gap="xs" onPress={onPress}>
+    <Card gap="xs" onPress={onPress} style={style}>
       <Row justify="space-between" wrap>
         <AppText variant="bodyBold">{formatDate(entry.date)}</AppText>
         <AppText variant="bodyBold" tabular>
@@ -58,7 +65,21 @@ export function EntryCard({ entry, project, onPress }: EntryCardProps) {
               {entry.notes}
             </AppText>
           )}
-          {isPending && <StatusChip icon="cloud-upload-outline" label={t('pending')} />}
+          <Row gap="xs" wrap>
+            {expensesKrw > 0 && (
+              <StatusChip
+                icon="receipt-outline"
+                label={t('calendar:expenseTotal', { amount: formatMoney(expensesKrw) })}
+              />
+            )}
+            {photoCount > 0 && (
+              <StatusChip
+                icon="image-outline"
+                label={t('calendar:photoCount', { count: photoCount })}
+              />
+            )}
+            {isPending && <StatusChip icon="cloud-upload-outline" label={t('pending')} />}
+          </Row>
         </Column>
         <AppText variant="label" tone={isDayOff ? 'secondary' : 'primary'} tabular>
           {isDayOff ? t('dayOff') : t('unitCount', { units: formatUnits(entry.workUnits) })}

@@ -1,13 +1,12 @@
-import { periodSchema } from '@harupum/domain/fields';
 import type { Project } from '@harupum/domain/project';
 import { getPeriod, listPeriodDates } from '@harupum/domain/time';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { Button, type ButtonAction } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { List } from '@/components/common/List';
-import { PeriodSwitcher } from '@/components/common/PeriodSwitcher';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { getEntryHref } from '@/components/journal/getEntryHref';
 import { MonthSummaryCard } from '@/components/journal/MonthSummaryCard';
@@ -15,6 +14,7 @@ import { InactiveProjectBanner } from '@/components/projects/InactiveProjectBann
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
+import { usePeriodParam } from '@/hooks/usePeriodParam';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectMonthEntries } from '@/store/journal/journalSelectors';
 import { getLastJournalDate } from '@/store/projects/getLastJournalDate';
@@ -25,9 +25,8 @@ export function JournalTab({ project }: { project: Project }) {
   const { t } = useTranslation('journal');
   const { formatMonth } = useFormat();
   const refresh = useSyncRefresh();
-  const params = useLocalSearchParams<{ period?: string }>();
   const lastDate = getLastJournalDate(project, useToday());
-  const period = periodSchema.safeParse(params.period).data ?? getPeriod(lastDate);
+  const [period, setPeriod] = usePeriodParam(getPeriod(lastDate));
   const entries = useAppSelector((state) => selectMonthEntries(state, period, project.id));
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
 
@@ -55,11 +54,7 @@ export function JournalTab({ project }: { project: Project }) {
       header={
         <>
           <InactiveProjectBanner project={project} />
-          <PeriodSwitcher
-            period={period}
-            maximumPeriod={getPeriod(lastDate)}
-            onChange={(nextPeriod) => router.setParams({ period: nextPeriod })}
-          />
+          <MonthCalendar period={period} project={project} onChangePeriod={setPeriod} />
           {entries.length > 0 && (
             <>
               <MonthSummaryCard projectId={project.id} period={period} />

@@ -1,5 +1,75 @@
-const en = {};
+const en = {
+  dayLabel: '{{weekday}} {{day}}',
+  headline: '{{units}} units · {{pay}}',
+  today: 'Today',
+  thisMonth: 'This month',
+  dayOff: 'Off',
+  holiday: 'Public holiday ({{name}})',
+  markers: {
+    needsReview: 'Needs review',
+    clockedIn: 'Clocked in',
+    hasDetails: 'Notes, expenses or photos',
+  },
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  expenseTotal: 'Expenses {{amount}}',
+  tapToSave: 'Tap the units to save',
+  wage: 'Daily wage {{amount}}',
+  addDetails: 'Add hours, expenses or notes',
+  editDetails: 'Edit this entry',
+  noProject: {
+    title: 'Create a project first',
+    message: 'A project holds the daily wage that your pay is calculated from.',
+  },
+  fill: {
+    start: 'Fill several days',
+    prompt: 'Choose days in {{month}}',
+    selectedCount_one: '{{count}} day in {{month}}',
+    selectedCount_other: '{{count}} days in {{month}}',
+    hint: 'Days that have an entry stay as they are.',
+    selectWeekdays: 'Select all empty weekdays',
+    next: 'Next',
+    title_one: 'Log {{count}} day',
+    title_other: 'Log {{count}} days',
+    saved_one: 'Logged {{count}} day',
+    saved_other: 'Logged {{count}} days',
+    undo: 'Undo',
+  },
+};
 
-const ko: typeof en = {};
+const ko: typeof en = {
+  dayLabel: '{{day}}일 {{weekday}}요일',
+  headline: '{{units}}공수 · {{pay}}',
+  today: '오늘',
+  thisMonth: '이번 달',
+  dayOff: '휴무',
+  holiday: '공휴일 · {{name}}',
+  markers: { needsReview: '확인 필요', clockedIn: '근무 중', hasDetails: '메모·경비·사진' },
+  photoCount_one: '사진 {{count}}장',
+  photoCount_other: '사진 {{count}}장',
+  expenseTotal: '경비 {{amount}}',
+  tapToSave: '공수를 누르면 저장돼요',
+  wage: '일당 {{amount}}',
+  addDetails: '시간·경비·메모도 적기',
+  editDetails: '자세히 보고 고치기',
+  noProject: {
+    title: '현장을 먼저 만들어 주세요',
+    message: '현장 이름과 일당만 넣으면 바로 공수를 적을 수 있어요.',
+  },
+  fill: {
+    start: '여러 날 한 번에',
+    prompt: '{{month}} 날짜를 골라요',
+    selectedCount_one: '{{month}} 중 {{count}}일 선택',
+    selectedCount_other: '{{month}} 중 {{count}}일 선택',
+    hint: '이미 기록한 날은 바뀌지 않아요.',
+    selectWeekdays: '빈 평일 모두 선택',
+    next: '다음',
+    title_one: '고른 {{count}}일 기록',
+    title_other: '고른 {{count}}일 기록',
+    saved_one: '{{count}}일을 기록했어요',
+    saved_other: '{{count}}일을 기록했어요',
+    undo: '되돌리기',
+  },
+};
 
 export const calendarStrings = { en, ko };
