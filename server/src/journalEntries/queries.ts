@@ -13,7 +13,9 @@ import { createPage } from '../database/paging.ts';
 import { createRowPlaceholders, getExcludedRow, prepareQuery } from '../database/prepareQuery.ts';
 import { expenses } from '../expenses/table.ts';
 import { createNotFoundError } from '../http/errors.ts';
+import { memberships } from '../memberships/table.ts';
 import { paySettings } from '../paySettings/table.ts';
+import { visibleDefaultWageKrw } from '../projects/queries.ts';
 import { projects } from '../projects/table.ts';
 import type { SyncWrite } from '../sync/syncWrite.ts';
 import { deleteTombstone, insertTombstones } from '../sync/tombstones.ts';
@@ -58,16 +60,19 @@ export async function findOwnEntry(
 
 const getWagesQuery = prepareQuery('get_wages', (database) =>
   database
-    .select({ memberWageKrw: paySettings.wageKrw, defaultWageKrw: projects.defaultWageKrw })
-    .from(projects)
+    .select({ memberWageKrw: paySettings.wageKrw, defaultWageKrw: visibleDefaultWageKrw })
+    .from(memberships)
+    .innerJoin(projects, eq(projects.id, memberships.projectId))
     .leftJoin(
       paySettings,
-      and(
-        eq(paySettings.projectId, projects.id),
-        eq(paySettings.userId, sql.placeholder('userId')),
-      ),
+      and(eq(paySettings.projectId, projects.id), eq(paySettings.userId, memberships.userId)),
     )
-    .where(eq(projects.id, sql.placeholder('projectId'))),
+    .where(
+      and(
+        eq(memberships.projectId, sql.placeholder('projectId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    ),
 );
 
 export async function getWages(
