@@ -6,6 +6,7 @@ import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
+import { DEMO_COMPANY_API_KEY } from './seed/demoCompany.ts';
 import { TEST_LOGINS } from './seed/testLogins.ts';
 
 const EXPO_CLI_PATH = fileURLToPath(import.meta.resolve('expo/bin/cli'));
@@ -74,6 +75,7 @@ Harupum is running. Ctrl-C stops it.
   Browser preview          http://localhost:${PREVIEW_PORT}
   Development build        http://${lanAddress}:${METRO_PORT}
   API                      ${apiUrl}
+  Demo company's API key   ${DEMO_COMPANY_API_KEY}
 
 Sign in with a test login or any new address. The code is printed here.
 ${loginLines.join('\n')}

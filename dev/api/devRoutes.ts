@@ -6,8 +6,10 @@ import type { App } from '@harupum/server/context';
 import type { ApiServer } from '@harupum/server/createServer';
 import { getRequestLanguage } from '@harupum/server/http/language';
 import { rateLimitAttempts } from '@harupum/server/rateLimits/table';
+import { generateToken } from '@harupum/server/secrets';
 
 import type { Outbox } from '../senders/Outbox.ts';
+import { createVerifiedCompany } from './createVerifiedCompany.ts';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
@@ -51,6 +53,12 @@ export async function registerDevRoutes(
         timeSource.now(),
       ),
     );
+
+    scope.post('/dev/companies', { schema: { hide: true } }, async () => {
+      const apiKey = generateToken();
+      await createVerifiedCompany(context, apiKey);
+      return { apiKey };
+    });
 
     scope.delete('/dev/rate-limits', { schema: { hide: true } }, async (_request, reply) => {
       await database.delete(rateLimitAttempts);
