@@ -43,7 +43,7 @@ test('calculateWorkedMs counts an overlap once', () => {
   assert.equal(calculateWorkedMs(attendances), 8 * MS_PER_HOUR);
 });
 
-test('calculateWorkedMs equals the number of distinct minutes covered', () => {
+test('calculateWorkedMs equals the number of distinct minutes covered', async () => {
   const minuteRanges = fc.array(fc.record({ start: fc.nat(600), length: fc.nat(300) }));
   const getTimestamp = (minute) => addMilliseconds('2026-03-09', minute * MS_PER_MINUTE);
 
@@ -59,7 +59,7 @@ test('calculateWorkedMs equals the number of distinct minutes covered', () => {
     assert.equal(calculateWorkedMs(attendances), new Set(minutes).size * MS_PER_MINUTE);
   });
 
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
 test('calculatePay rounds half a won up', () => {
