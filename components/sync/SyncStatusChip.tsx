@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '@/components/common/StatusChip';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { selectFailedUploads, selectUnsentPhotoCount } from '@/store/photos/photoSelectors';
 import {
   selectFailedItems,
   selectHasPulled,
@@ -11,8 +12,10 @@ import {
 
 export function SyncStatusChip() {
   const { t } = useTranslation('sync');
-  const pendingCount = useAppSelector(selectPendingCount);
-  const failedCount = useAppSelector(selectFailedItems).length;
+  const failedPhotoCount = useAppSelector(selectFailedUploads).length;
+  const pendingPhotoCount = useAppSelector(selectUnsentPhotoCount) - failedPhotoCount;
+  const pendingCount = useAppSelector(selectPendingCount) + pendingPhotoCount;
+  const failedCount = useAppSelector(selectFailedItems).length + failedPhotoCount;
   const isOffline = useAppSelector(selectSyncFailureCount) > 0;
   const hasPulled = useAppSelector(selectHasPulled);
 

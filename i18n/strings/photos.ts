@@ -1,5 +1,147 @@
-const en = {};
+const en = {
+  tab: 'Photos',
+  takePhoto: 'Take photo',
+  openGallery: 'Gallery',
+  photoLabel: 'Photo {{position}}',
+  field: {
+    label: 'Photos {{photoCount}}/{{maxCount}}',
+    hint: 'Only you can see journal photos.',
+    fullHint: 'An entry holds up to {{maxCount}} photos. Remove one to add another.',
+    remove: 'Remove photo {{position}}',
+  },
+  status: {
+    pending: 'Pending',
+    uploading: 'Sending {{percent}}%',
+    uploaded: 'Sent',
+    failed: 'Failed',
+  },
+  camera: {
+    title: 'Camera',
+    shutter: 'Shutter',
+    unavailable: "The camera couldn't start. Choose a photo from the gallery.",
+    deniedTitle: 'Allow the camera',
+    deniedMessage:
+      "To take site photos, turn on Camera in your phone's settings. The gallery works without it.",
+    openSettings: 'Open settings',
+  },
+  viewer: {
+    open: 'View photo',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    unavailable: "This photo will appear once you're connected.",
+  },
+  filters: { label: 'Photos to show', team: 'Team', issues: 'Issues', journal: 'My journal' },
+  journal: {
+    openEntry: 'Open entry',
+    emptyTitle: 'No journal photos yet',
+    emptyMessage: 'Photos that you add to a day are collected here. Only you can see them.',
+    add: 'Add photos',
+  },
+  feed: {
+    issue: 'Issue',
+    deletedUploader: 'Deleted account',
+    emptyTitle: 'No team photos yet',
+    emptyMessage: "Show your team today's progress or a problem on site.",
+    noIssuesTitle: 'No issues reported',
+    noIssuesMessage: 'If you see a hazard or a defect, post a photo of it.',
+    outdated: "Couldn't load the team's photos.",
+    edit: 'Edit caption',
+  },
+  form: {
+    title: 'Post to the team',
+    submit: 'Post',
+    caption: 'Caption',
+    captionPlaceholder: 'e.g. 7th floor slab rebar done',
+    issueHint: 'Notifies everyone on the team.',
+  },
+  delete: {
+    action: 'Delete photo',
+    title: 'Delete this photo?',
+    message: "It disappears for the whole team and can't be restored.",
+    unsentMessage: "It hasn't been sent, so it can't be restored.",
+  },
+  failed: {
+    banner_one: "{{count}} photo couldn't be sent.",
+    banner_other: "{{count}} photos couldn't be sent.",
+    review: 'View photos',
+    title: 'Photos not sent',
+    feedPhoto: 'Team photo',
+    journalPhoto: 'Journal, {{date}}',
+    emptyTitle: 'No failed photos',
+  },
+};
 
-const ko: typeof en = {};
+const ko: typeof en = {
+  tab: '사진',
+  takePhoto: '사진 찍기',
+  openGallery: '앨범',
+  photoLabel: '사진 {{position}}',
+  field: {
+    label: '사진 {{photoCount}}/{{maxCount}}',
+    hint: '작업일지 사진은 나만 볼 수 있어요.',
+    fullHint: '사진은 {{maxCount}}장까지 넣을 수 있어요. 더 넣으려면 한 장을 빼 주세요.',
+    remove: '사진 {{position}} 빼기',
+  },
+  status: {
+    pending: '전송 대기',
+    uploading: '전송 {{percent}}%',
+    uploaded: '전송 완료',
+    failed: '전송 실패',
+  },
+  camera: {
+    title: '카메라',
+    shutter: '촬영',
+    unavailable: '카메라를 켤 수 없어요. 앨범에서 사진을 골라 주세요.',
+    deniedTitle: '카메라를 허용해 주세요',
+    deniedMessage:
+      '현장 사진을 찍으려면 휴대폰 설정에서 카메라 권한을 켜 주세요. 앨범은 권한 없이도 쓸 수 있어요.',
+    openSettings: '설정 열기',
+  },
+  viewer: {
+    open: '사진 크게 보기',
+    previous: '이전 사진',
+    next: '다음 사진',
+    unavailable: '인터넷에 연결되면 사진이 보여요.',
+  },
+  filters: { label: '볼 사진', team: '팀 사진', issues: '문제 있음', journal: '내 일지' },
+  journal: {
+    openEntry: '일지 보기',
+    emptyTitle: '작업일지 사진이 아직 없어요',
+    emptyMessage: '작업일지에 넣은 사진이 여기에 모여요. 나만 볼 수 있어요.',
+    add: '사진 넣기',
+  },
+  feed: {
+    issue: '문제 있음',
+    deletedUploader: '탈퇴한 회원',
+    emptyTitle: '팀 사진이 아직 없어요',
+    emptyMessage: '오늘 한 작업이나 현장의 문제를 사진으로 알려 주세요.',
+    noIssuesTitle: '올라온 문제가 없어요',
+    noIssuesMessage: '위험한 곳이나 하자를 보면 사진으로 알려 주세요.',
+    outdated: '팀 사진을 불러오지 못했어요.',
+    edit: '설명 수정',
+  },
+  form: {
+    title: '팀에 사진 올리기',
+    submit: '올리기',
+    caption: '설명',
+    captionPlaceholder: '예: 7층 슬래브 배근 완료',
+    issueHint: '팀원 모두에게 알림이 가요.',
+  },
+  delete: {
+    action: '사진 삭제',
+    title: '이 사진을 삭제할까요?',
+    message: '팀원 모두에게서 사라지고 되돌릴 수 없어요.',
+    unsentMessage: '아직 보내지 않은 사진이라 되돌릴 수 없어요.',
+  },
+  failed: {
+    banner_one: '사진 {{count}}장을 보내지 못했어요.',
+    banner_other: '사진 {{count}}장을 보내지 못했어요.',
+    review: '사진 보기',
+    title: '보내지 못한 사진',
+    feedPhoto: '팀 사진',
+    journalPhoto: '{{date}} 작업일지',
+    emptyTitle: '전송에 실패한 사진이 없어요',
+  },
+};
 
 export const photosStrings = { en, ko };

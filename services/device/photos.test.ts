@@ -1,8 +1,10 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { nativePhotos } from './photos';
 
+jest.mock('expo-image', () => ({ Image: { writeToCacheAsync: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -76,4 +78,10 @@ test('resizePhoto releases the native bitmaps when saving fails', async () => {
 
   expect(image.release).toHaveBeenCalled();
   expect(context.release).toHaveBeenCalled();
+});
+
+test('cacheImage writes the file to the image cache under cacheKey', async () => {
+  await nativePhotos.cacheImage('file:///a.jpg', '/photos/a/file');
+
+  expect(Image.writeToCacheAsync).toHaveBeenCalledWith('file:///a.jpg', '/photos/a/file');
 });

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_EDGE_PX } from '@harupum/domain/limits';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -10,6 +11,8 @@ export interface Photos {
   getPendingSelection: () => Promise<string[]>;
   /** Resolves to a JPEG without metadata, at most 2048 px on its long edge and never enlarged. */
   resizePhoto: (uri: string) => Promise<string>;
+  /** Copies the local image at `uri` into expo-image's disk cache. */
+  cacheImage: (uri: string, cacheKey: string) => Promise<void>;
 }
 
 const JPEG_QUALITY = 0.8;
@@ -48,4 +51,6 @@ export const nativePhotos: Photos = {
       context.release();
     }
   },
+
+  cacheImage: (uri, cacheKey) => Image.writeToCacheAsync(uri, cacheKey),
 };

@@ -13,6 +13,7 @@ export class FakePhotos implements Photos {
   gallerySelection: Buffer[] = [TEST_JPEG];
   /** The selection that Android delivers after it ended the app. */
   pendingSelection: Buffer[] = [];
+  readonly cachedImagesByKey = new Map<string, Buffer>();
 
   constructor(private readonly disk: FakeDisk) {}
 
@@ -29,6 +30,10 @@ export class FakePhotos implements Photos {
     const content = this.disk.readFile(uri);
     if (content.toString('hex', 0, 2) !== 'ffd8') throw new Error(`Cannot decode image: ${uri}`);
     return this.disk.createCacheFile(content);
+  }
+
+  async cacheImage(uri: string, cacheKey: string): Promise<void> {
+    this.cachedImagesByKey.set(cacheKey, this.disk.readFile(uri));
   }
 
   private createCacheFiles(contents: Buffer[]): string[] {
