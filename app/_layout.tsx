@@ -25,13 +25,14 @@ export default function RootLayout() {
     <>
       <StatusBar style="dark" />
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isSignedIn && hasProfile}>
+        {/* The router follows redirectTo to the open guard; by default it falls back to /privacy. */}
+        <Stack.Protected guard={isSignedIn && hasProfile} redirectTo="profile-setup">
           <Stack.Screen name="(main)" />
         </Stack.Protected>
-        <Stack.Protected guard={isSignedIn && !hasProfile}>
+        <Stack.Protected guard={isSignedIn && !hasProfile} redirectTo="sign-in">
           <Stack.Screen name="profile-setup" />
         </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
+        <Stack.Protected guard={!isSignedIn} redirectTo="(main)">
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
