@@ -8,13 +8,13 @@ import { waitUntil } from '../waitUntil.ts';
 /** A client of `GET /realtime` that records what it receives. It ends with the server. */
 export class TestSocket {
   readonly messages: ServerMessage[] = [];
-  readonly closeCode: Promise<number>;
   readonly webSocket: WebSocket;
+  private closeCode: number | undefined;
 
   private constructor(serverUrl: string, options?: ClientOptions) {
     this.webSocket = new WebSocket(`${serverUrl}/realtime`, options);
     this.webSocket.on('message', (data) => this.messages.push(JSON.parse(String(data))));
-    this.closeCode = new Promise((resolve) => this.webSocket.on('close', resolve));
+    this.webSocket.on('close', (code) => (this.closeCode = code));
   }
 
   static async open(serverUrl: string, options?: ClientOptions): Promise<TestSocket> {
@@ -40,5 +40,11 @@ export class TestSocket {
     const findMessage = () => this.messages.find((message) => message.type === type);
     await waitUntil(() => findMessage() !== undefined);
     return findMessage();
+  }
+
+  /** Resolves to the close code. */
+  async waitForClose(): Promise<number | undefined> {
+    await waitUntil(() => this.closeCode !== undefined);
+    return this.closeCode;
   }
 }

@@ -116,6 +116,13 @@ test('a transaction that rolls back sends nothing', async () => {
   assert.deepEqual(await deliverPushMessages(user), []);
 });
 
+test('a failing job queue does not fail the write', async (t) => {
+  const { user } = await createRecipient();
+  t.mock.method(context.jobQueue, 'insert', () => Promise.reject(new Error('Insert failed')));
+
+  await assert.doesNotReject(queueNotification([user]));
+});
+
 describe('PUT /account/push-token', () => {
   test("replaces the sign-in's previous push token", async () => {
     const { user } = await createRecipient();

@@ -9,6 +9,7 @@ import { test } from 'node:test';
 import { CLOSE_CODES } from '@harupum/domain/realtime';
 import { eq, sql } from 'drizzle-orm';
 
+import { requireSuccess } from '../../../dev/api/ApiClient.ts';
 import { signInUser } from '../../../dev/api/signInUser.ts';
 import {
   context,
@@ -140,8 +141,17 @@ test("signing out closes that device's socket and no other", async () => {
 
   await user.delete('/auth/token');
 
-  assert.equal(await socket.closeCode, CLOSE_CODES.policyViolation);
+  assert.equal(await socket.waitForClose(), CLOSE_CODES.policyViolation);
   assert.deepEqual(await readEvents(otherSocket), []);
+});
+
+test('deleting the account closes the sockets of its other devices', async () => {
+  const user = await createTestUser();
+  const socket = await connectUser(await signInUser(server, user.identifier));
+
+  await requireSuccess(user.delete('/account'));
+
+  assert.equal(await socket.waitForClose(), CLOSE_CODES.policyViolation);
 });
 
 for (const [description, text, expectedCode] of [
@@ -155,7 +165,7 @@ for (const [description, text, expectedCode] of [
 
     socket.webSocket.send(text);
 
-    assert.equal(await socket.closeCode, expectedCode);
+    assert.equal(await socket.waitForClose(), expectedCode);
   });
 }
 
@@ -164,7 +174,7 @@ test('a socket that does not authenticate in time is closed', async (t) => {
 
   const socket = await TestSocket.open(url);
 
-  assert.equal(await socket.closeCode, CLOSE_CODES.policyViolation);
+  assert.equal(await socket.waitForClose(), CLOSE_CODES.policyViolation);
 });
 
 test('the heartbeat ends only a socket that does not answer', async (t) => {
@@ -173,7 +183,7 @@ test('the heartbeat ends only a socket that does not answer', async (t) => {
 
   const silentSocket = await TestSocket.open(url, { autoPong: false });
 
-  await silentSocket.closeCode;
+  await silentSocket.waitForClose();
   assert.equal(webSocket.readyState, webSocket.OPEN);
 });
 
@@ -183,7 +193,7 @@ test('shutdown closes sockets with goingAway', async (t) => {
 
   await app.close();
 
-  assert.equal(await socket.closeCode, CLOSE_CODES.goingAway);
+  assert.equal(await socket.waitForClose(), CLOSE_CODES.goingAway);
 });
 
 test('after a lost LISTEN connection, a socket is told to refetch and gets events again', async () => {
@@ -204,7 +214,7 @@ test('a sign-out that the LISTEN connection missed closes the socket after the r
 
   await endListenConnection();
 
-  assert.equal(await socket.closeCode, CLOSE_CODES.policyViolation);
+  assert.equal(await socket.waitForClose(), CLOSE_CODES.policyViolation);
 });
 
 test('an event written on one process reaches a socket on another', async (t) => {
