@@ -4,6 +4,7 @@ import { useAutoClose } from '@/hooks/useAutoClose';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 import { useUploadTriggers } from '@/hooks/useUploadTriggers';
 import { useClockOutReminder } from '@/hooks/useClockOutReminder';
+import { useReopenEntryDrafts } from '@/hooks/useReopenEntryDrafts';
 
 // A screen that a link or a notification opens has the tabs below it, so Back leads to Home.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -13,6 +14,7 @@ export default function MainLayout() {
   useAutoClose();
   useUploadTriggers();
   useClockOutReminder();
+  useReopenEntryDrafts();
 
   return <Stack screenOptions={{ headerShown: false }} />;
 }

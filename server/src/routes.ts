@@ -21,6 +21,7 @@ import { requireVerifiedCompany } from './companies/authentication.ts';
 import { registerCompanyProjectRoutes } from './companies/projectRoutes.ts';
 import { registerCompanyTaskRoutes } from './companies/taskRoutes.ts';
 import { registerCompanyDocumentRoutes } from './companies/documentRoutes.ts';
+import { registerExpenseRoutes } from './expenses/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -48,6 +49,7 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerTbmReportRoutes(signedInScope, context);
     registerPhotoRoutes(signedInScope, context);
     registerLinkCodeRoute(signedInScope, context);
+    registerExpenseRoutes(signedInScope, context);
   });
 
   await app.register(async (companyScope: App) => {

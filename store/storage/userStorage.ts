@@ -4,6 +4,7 @@ import { JsonStorage } from '@/store/storage/JsonStorage';
 import type { QueueItem } from '@/store/sync/queueSlice';
 import type { Lists, MonthRecords } from '@/store/sync/records';
 import type { PhotoUpload } from '@/store/photos/uploadsSlice';
+import type { EntryDraft } from '@/store/journal/entryDrafts';
 
 const KEY_PREFIX = 'harupum:';
 
@@ -22,6 +23,8 @@ export interface UserStorage {
   queueItems: JsonStorage<QueueItem>;
   /** By photo id. */
   photoUploads: JsonStorage<PhotoUpload>;
+  /** By draft id. */
+  entryDrafts: JsonStorage<EntryDraft>;
   sentSequence: StorageCell<number>;
   cursor: StorageCell<string>;
   preferences: StorageCell<Preferences>;
@@ -50,6 +53,7 @@ export function createUserStorage(keyValueStore: KeyValueStore, userId: string):
     lists: new JsonStorage(keyValueStore, `${keyPrefix}list:`),
     queueItems: new JsonStorage(keyValueStore, `${keyPrefix}queue:`),
     photoUploads: new JsonStorage(keyValueStore, `${keyPrefix}photo:`),
+    entryDrafts: new JsonStorage(keyValueStore, `${keyPrefix}entryDraft:`),
     sentSequence: createStorageCell(keyValueStore, keyPrefix, 'sentSequence'),
     cursor: createStorageCell(keyValueStore, keyPrefix, 'cursor'),
     preferences: createStorageCell(keyValueStore, keyPrefix, 'preferences'),
