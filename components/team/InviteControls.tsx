@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { Button, type ButtonProps } from '@/components/common/Button';
 import { Column } from '@/components/common/Column';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Row } from '@/components/common/Row';
@@ -15,8 +15,12 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useGetInvitesQuery } from '@/store/team/inviteApi';
 import { createInvite, revokeProjectInvites } from '@/store/team/teamThunks';
 
+interface InviteControlsProps extends Pick<ButtonProps, 'variant'> {
+  project: Project;
+}
+
 /** Creates an invite. Earlier codes cannot be displayed again, so they are revoked together. */
-export function InviteControls({ project }: { project: Project }) {
+export function InviteControls({ project, variant }: InviteControlsProps) {
   const { t } = useTranslation('team');
   const dispatch = useAppDispatch();
   const { data: validInvites = [] } = useGetInvitesQuery(project.id);
@@ -34,6 +38,7 @@ export function InviteControls({ project }: { project: Project }) {
   return (
     <Column gap="none">
       <Button
+        variant={variant}
         icon="person-add"
         label={t('invite.action')}
         loading={isCreating}

@@ -7,13 +7,13 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { List } from '@/components/common/List';
 import { Section } from '@/components/common/Section';
-import { CompanyLinkCard } from '@/components/company/CompanyLinkCard';
 import { InactiveProjectBanner } from '@/components/projects/InactiveProjectBanner';
 import { ClockedInSummary } from '@/components/team/ClockedInSummary';
 import { InviteControls } from '@/components/team/InviteControls';
 import { LeaveTeamButton } from '@/components/team/LeaveTeamButton';
 import { MemberCard } from '@/components/team/MemberCard';
 import { MemberSheet } from '@/components/team/MemberSheet';
+import { TeamTools } from '@/components/team/TeamTools';
 import { VisibilityNotice } from '@/components/team/VisibilityNotice';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useNow';
@@ -45,7 +45,7 @@ export function MemberList({ project }: { project: Project }) {
           ) : (
             <Banner icon="people" message={t('noMembers')} />
           )}
-          <InviteControls project={project} />
+          <InviteControls project={project} variant={hasTeammates ? 'tinted' : 'filled'} />
         </>
       )}
       <Section title={t('members', { memberCount: members.length })} />
@@ -54,7 +54,7 @@ export function MemberList({ project }: { project: Project }) {
 
   const footer = (
     <>
-      <CompanyLinkCard project={project} />
+      <TeamTools project={project} />
       <VisibilityNotice companyName={project.companyName} />
       {canManage && hasTeammates && (
         <AppText variant="caption" tone="secondary" align="center">

@@ -3,6 +3,8 @@ const en = {
   roles: { leader: 'Leader', member: 'Member' },
   members: 'Members ({{memberCount}})',
   ownName: '{{name}} (you)',
+  leaderTools: 'Manage team',
+  company: 'Company',
   joinedOn: 'On the team since {{date}}',
   noMembers: 'No one has joined yet. Send an invite to add your first member.',
   attendance: {
@@ -111,6 +113,8 @@ const ko: typeof en = {
   roles: { leader: '팀장', member: '팀원' },
   members: '팀 인원 {{memberCount}}명',
   ownName: '{{name}} (나)',
+  leaderTools: '팀 관리',
+  company: '건설사',
   joinedOn: '{{date}}부터 함께하고 있어요.',
   noMembers: '아직 팀원이 없어요. 초대 코드를 보내 첫 팀원을 불러 보세요.',
   attendance: {
