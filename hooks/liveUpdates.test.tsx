@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { signOut } from '@/store/session/sessionThunks';
@@ -13,12 +13,24 @@ import { waitUntil } from '@/test/waitUntil';
 const PUSH_TOKEN = { platform: 'android', pushToken: 'device-token' };
 const PROJECT_FORM_PATH = '/project/new';
 
+const addLinkListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
+
 function findProjectForm() {
   return screen.findByRole('heading', { name: 'New project' });
 }
 
 function findSignInScreen() {
   return screen.findByRole('button', { name: 'Get code' });
+}
+
+/** `openLink` calls the app's and the router's link listeners, as the system would. */
+async function renderSignInScreen() {
+  const { mock } = addLinkListener.mockClear();
+  const phone = await renderApp({ login: null });
+  await findSignInScreen();
+  const openLink = (url) =>
+    act(() => Promise.all(mock.calls.map(([, listener]) => listener({ url }))));
+  return { phone, openLink };
 }
 
 async function createPushPhone(projectType) {
@@ -142,16 +154,21 @@ describe('links while signed out', () => {
   });
 
   test('a link that arrives on the sign-in screen opens after sign-in', async () => {
-    const addLinkListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
-    const phone = await renderApp({ login: null });
-    await findSignInScreen();
-    addLinkListener.mock.calls.forEach(([, listener]) =>
-      listener({ url: 'harupum://project/new' }),
-    );
+    const { phone, openLink } = await renderSignInScreen();
+    await openLink('harupum://project/new');
 
     await phone.signIn();
 
     expect(await findProjectForm()).toBeOnTheScreen();
+  });
+
+  test('a link that arrives on the sign-in screen keeps the typed number', async () => {
+    const { openLink } = await renderSignInScreen();
+    await fireEvent.changeText(await screen.findByLabelText('Mobile number'), '010');
+
+    await openLink('harupum://project/new');
+
+    expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('010');
   });
 
   test('a link does not open again at the next sign-in', async () => {
