@@ -24,7 +24,7 @@ interface TaskCheckboxProps {
 export function TaskCheckbox({ task, today, caption, readOnly }: TaskCheckboxProps) {
   const { t } = useTranslation('tasks');
   const dispatch = useAppDispatch();
-  const { formatDate, formatTime } = useFormat();
+  const { formatDate, formatFullDate, formatTime } = useFormat();
   const isPending = useAppSelector((state) => selectIsTaskPending(state, task.id));
   const { title, dueDate, doneAt } = task;
   const isDone = task.status === 'done';
@@ -32,7 +32,10 @@ export function TaskCheckbox({ task, today, caption, readOnly }: TaskCheckboxPro
 
   function formatTiming(): string | null {
     if (doneAt === null) return dueDate === today ? null : t('due', { date: formatDate(dueDate) });
-    return getWorkDate(doneAt) === today ? formatTime(doneAt) : formatDate(getWorkDate(doneAt));
+    const doneDate = getWorkDate(doneAt);
+    if (doneDate === today) return formatTime(doneAt);
+    const isThisYear = doneDate.slice(0, 4) === today.slice(0, 4);
+    return isThisYear ? formatDate(doneDate) : formatFullDate(doneDate);
   }
   const details = compact([caption, formatTiming()]).join(' · ');
 

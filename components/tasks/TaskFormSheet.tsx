@@ -3,8 +3,7 @@ import { taskFieldsSchema, type Task, type TaskFields } from '@harupum/domain/ta
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { ChipsField } from '@/components/common/form/ChipsField';
 import { DateField } from '@/components/common/form/DateField';
 import { FormSheet } from '@/components/common/form/FormSheet';
@@ -38,7 +37,6 @@ export function TaskFormSheet({
   const members = useAppSelector((state) => selectMembers(state, project.id));
   // One id for the sheet's lifetime, so that a retry after a lost response creates one task.
   const [id] = useState(() => task?.id ?? createId());
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const initialValues: TaskFields = task ?? {
     projectId: project.id,
@@ -72,23 +70,12 @@ export function TaskFormSheet({
       )}
       <DateField name="dueDate" label={t('form.dueDate')} />
       {task && (
-        <>
-          <Button
-            label={t('delete.action')}
-            icon="trash-outline"
-            variant="dangerTinted"
-            onPress={() => setIsConfirmingDelete(true)}
-          />
-          <ConfirmSheet
-            visible={isConfirmingDelete}
-            title={t('delete.title')}
-            message={t('delete.message', { title: task.title })}
-            confirmLabel={t('common:delete')}
-            destructive
-            onConfirm={() => dispatch(removeTask(id)).then(onClose)}
-            onClose={() => setIsConfirmingDelete(false)}
-          />
-        </>
+        <DeleteButton
+          label={t('delete.action')}
+          title={t('delete.title')}
+          message={t('delete.message', { title: task.title })}
+          onConfirm={() => dispatch(removeTask(id)).then(onClose)}
+        />
       )}
     </FormSheet>
   );

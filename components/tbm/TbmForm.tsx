@@ -10,7 +10,7 @@ import { toast } from 'sonner-native';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { DateField } from '@/components/common/form/DateField';
 import { DiscardChangesGuard } from '@/components/common/form/DiscardChangesGuard';
 import { SubmitButton } from '@/components/common/form/SubmitButton';
@@ -36,12 +36,11 @@ interface TbmFormProps {
 }
 
 export function TbmForm({ id, project, report, onSubmitted }: TbmFormProps) {
-  const { t } = useTranslation(['tbm', 'common']);
+  const { t } = useTranslation('tbm');
   const dispatch = useAppDispatch();
   const today = useToday();
   const clockedInIds = useAppSelector((state) => selectClockedInUserIds(state, project.id, today));
   const reports = useAppSelector((state) => selectProjectTbmReports(state, project.id));
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [initialValues] = useState<TbmDraft>({
     projectId: project.id,
     date: report?.date ?? today,
@@ -120,23 +119,14 @@ export function TbmForm({ id, project, report, onSubmitted }: TbmFormProps) {
         </Card>
         <AttendeesField projectId={project.id} report={report} />
         {report && (
-          <Button
+          <DeleteButton
             label={t('delete.action')}
-            icon="trash-outline"
-            variant="dangerTinted"
-            onPress={() => setIsConfirmingDelete(true)}
+            title={t('delete.title')}
+            message={t('delete.message')}
+            onConfirm={deleteDraft}
           />
         )}
-        <ConfirmSheet
-          visible={isConfirmingDelete}
-          title={t('delete.title')}
-          message={t('delete.message')}
-          confirmLabel={t('common:delete')}
-          destructive
-          onConfirm={deleteDraft}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-        <DiscardChangesGuard disabled={autosave.isValid || isConfirmingDelete} />
+        <DiscardChangesGuard disabled={autosave.isValid} />
       </Screen>
     </FormikProvider>
   );

@@ -16,7 +16,7 @@ import { selectUnconfirmedTbmReports } from '@/store/tbm/tbmSelectors';
 
 export function TbmReportCard({ report }: { report: TbmReport }) {
   const { t } = useTranslation('tbm');
-  const { formatDate } = useFormat();
+  const { formatFullDate } = useFormat();
   const { id, date, summary, hazards, attendees } = report;
   const needsConfirmation = useAppSelector(selectUnconfirmedTbmReports).includes(report);
 
@@ -24,7 +24,7 @@ export function TbmReportCard({ report }: { report: TbmReport }) {
     <Card onPress={() => openTbmReport({ id })}>
       <Column gap="xs">
         <Row justify="space-between" wrap>
-          <AppText variant="bodyBold">{formatDate(date)}</AppText>
+          <AppText variant="bodyBold">{formatFullDate(date)}</AppText>
           <TbmStatusChips report={report} />
         </Row>
         <AppText tone={summary ? 'default' : 'secondary'} numberOfLines={2}>
