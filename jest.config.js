@@ -8,6 +8,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 // Name prefixes of the dependencies that ship ES modules, Flow or TypeScript.
 const TRANSFORMED_PACKAGES = [
+  'fast-check',
+  'pure-rand',
   '@hyunbinseo',
   '@expo',
   '@formatjs',
