@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { dateSchema, idSchema, mediumTextSchema, moneySchema } from './fields.ts';
+
 export const expenseCategorySchema = z.enum(['meals', 'transport', 'tools', 'materials', 'other']);
 export type ExpenseCategory = z.infer<typeof expenseCategorySchema>;
 
@@ -13,3 +15,18 @@ export const expenseSchema = z.object({
   memo: z.string(),
 });
 export type Expense = z.infer<typeof expenseSchema>;
+
+const requiredFieldsSchema = z.object({
+  projectId: idSchema,
+  date: dateSchema,
+  category: expenseCategorySchema,
+  amountKrw: moneySchema,
+});
+
+/** Validates a stored expense merged with its input. */
+export const expenseFieldsSchema = requiredFieldsSchema.extend({ memo: z.string().default('') });
+
+export const expenseInputSchema = requiredFieldsSchema
+  .extend({ memo: mediumTextSchema, initialWageKrw: moneySchema })
+  .partial();
+export type ExpenseInput = z.infer<typeof expenseInputSchema>;
