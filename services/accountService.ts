@@ -1,6 +1,6 @@
 import { userSchema, type AccountInput, type User } from '@harupum/domain/account';
 
-import type { ApiClient } from '@/services/apiClient';
+import { noContentSchema, type ApiClient } from '@/services/apiClient';
 
 export function fetchAccount(apiClient: ApiClient): Promise<User> {
   return apiClient.request(userSchema, { method: 'GET', url: '/account' });
@@ -8,4 +8,8 @@ export function fetchAccount(apiClient: ApiClient): Promise<User> {
 
 export function patchAccount(apiClient: ApiClient, input: AccountInput): Promise<User> {
   return apiClient.request(userSchema, { method: 'PATCH', url: '/account', data: input });
+}
+
+export function deleteAccount(apiClient: ApiClient): Promise<null> {
+  return apiClient.request(noContentSchema, { method: 'DELETE', url: '/account' });
 }
