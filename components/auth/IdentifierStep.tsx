@@ -1,4 +1,5 @@
 import { codeRequestSchema, getSignInMethod, type SignInMethod } from '@harupum/domain/auth';
+import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ interface IdentifierStepProps {
 }
 
 export function IdentifierStep({ initialIdentifier, onCodeSent }: IdentifierStepProps) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'privacy']);
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   // Both methods are offered until the server responds.
@@ -80,6 +81,12 @@ export function IdentifierStep({ initialIdentifier, onCodeSent }: IdentifierStep
           onSubmitEditing={requestCode}
         />
         <Button label={t('requestCode')} loading={form.isSubmitting} onPress={requestCode} />
+        <Button
+          variant="plain"
+          compact
+          label={t('privacy:title')}
+          onPress={() => router.navigate('/privacy')}
+        />
       </AuthLayout>
     </FormikProvider>
   );

@@ -88,6 +88,15 @@ describe('code step', () => {
     expect(await screen.findByText('Welcome')).toBeOnTheScreen();
   });
 
+  test('asks the system to autofill the code', async () => {
+    await openCodeStep();
+
+    expect(screen.getAllByLabelText('Sign-in code')[0].props).toMatchObject({
+      textContentType: 'oneTimeCode',
+      autoComplete: 'one-time-code',
+    });
+  });
+
   test('displays and announces the error for a wrong code', async () => {
     const expectedMessage = "That code isn't right. Check it and try again.";
     await openCodeStep();

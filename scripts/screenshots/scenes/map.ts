@@ -20,9 +20,15 @@ async function openPicker(
   }
 }
 
-async function tapDistrict(page: Page, t: Translate): Promise<void> {
+async function tapAndPanMap(page: Page, t: Translate): Promise<void> {
   await openPicker(page, t, '37.5006, 126.9', 3);
-  await page.getByRole('img', { name: t('map:mapLabel') }).click({ position: { x: 120, y: 140 } });
+  const map = page.getByRole('img', { name: t('map:mapLabel') });
+  await map.click({ position: { x: 240, y: 140 } });
+  await map.dragTo(map, {
+    sourcePosition: { x: 200, y: 200 },
+    targetPosition: { x: 100, y: 200 },
+    steps: 10,
+  });
 }
 
 export const scenes: Scene[] = [
@@ -42,7 +48,7 @@ export const scenes: Scene[] = [
     name: 'map-province',
     runSteps: (page, t) => openPicker(page, t, '37.3, 126.8', 5),
   },
-  { ...PROJECT_FORM, name: 'map-districts', runSteps: tapDistrict },
+  { ...PROJECT_FORM, name: 'map-districts', runSteps: tapAndPanMap },
   {
     ...PROJECT_FORM,
     name: 'map-site',
