@@ -145,7 +145,7 @@ const ko: typeof en = {
     action: '참석 확인',
     needed: '확인 필요',
     homeTitle: 'TBM 참석을 확인해 주세요',
-    prompt: '위험요인과 안전대책을 읽고 참석 확인을 눌러 주세요.',
+    prompt: '위험요인과 안전대책을 읽고 확인해 주세요.',
     revised: '팀장이 내용을 바꿨어요. 다시 읽고 확인해 주세요.',
     saved: '참석을 확인했어요',
     progress: '{{attendeeCount}}명 중 {{confirmedCount}}명 확인',

@@ -35,7 +35,7 @@ test('submitting a TBM report removes its edit controls', async () => {
   await pressButton('New TBM report');
   await enterText('Work summary', 'Wall forms');
   await pressCheckbox('Fall');
-  await pressCheckbox('Select all');
+  await pressCheckbox(/Select all/);
 
   await pressButton('Submit');
   await pressButton('Submit and lock');

@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
 
+import type { AllNamespaces } from '@/i18n/resources';
 import type { Translate } from '@/test/browser/BrowserDevice';
 
 import type { Scene } from '../scene';
 
 type Step = (page: Page, t: Translate) => Promise<unknown>;
-type TranslationKey = Parameters<Translate>[0];
+type TranslationKey = ParseKeys<AllNamespaces> & `${'tasks' | 'tbm'}:${string}`;
 
 function createClickStep(role: Parameters<Page['getByRole']>[0], key: TranslationKey): Step {
   return (page, t) => page.getByRole(role, { name: t(key), exact: true }).click();
