@@ -7,16 +7,15 @@ export function fetchDocuments(apiClient: ApiClient): Promise<CompanyDocument[]>
   return fetchAllPages(apiClient, documentSchema, '/documents');
 }
 
-export function putDocumentRead(apiClient: ApiClient, id: string): Promise<CompanyDocument> {
-  return apiClient.request(documentSchema, { method: 'PUT', url: `/documents/${id}/read` });
-}
-
-export function putDocumentAcknowledgement(
+export function putDocumentReceipt(
   apiClient: ApiClient,
   id: string,
+  receipt: 'read' | 'acknowledgement',
 ): Promise<CompanyDocument> {
   return apiClient.request(documentSchema, {
     method: 'PUT',
-    url: `/documents/${id}/acknowledgement`,
+    url: `/documents/${id}/${receipt}`,
+    // Without `data`, axios can send a form content type, which the server rejects.
+    data: {},
   });
 }

@@ -1,7 +1,7 @@
 import type { CompanyDocument } from '@harupum/domain/document';
 
 import { ApiError } from '@/services/apiErrors';
-import { putDocumentRead } from '@/services/documentService';
+import { putDocumentReceipt } from '@/services/documentService';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
 
 export interface DocumentPayloads {
@@ -19,6 +19,7 @@ export const documentMutations: MutationHandlers<DocumentPayloads> = {
       const stored = records.documents.find((document) => document.id === id);
       if (stored) stored.readAt ??= createdAt;
     },
-    sendRequest: (apiClient, { id }) => putDocumentRead(apiClient, id).catch(ignoreNotFound),
+    sendRequest: (apiClient, { id }) =>
+      putDocumentReceipt(apiClient, id, 'read').catch(ignoreNotFound),
   },
 };

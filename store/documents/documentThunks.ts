@@ -1,7 +1,7 @@
 import { isUnread, type CompanyDocument } from '@harupum/domain/document';
 import { pick } from 'es-toolkit';
 
-import { putDocumentAcknowledgement } from '@/services/documentService';
+import { putDocumentReceipt } from '@/services/documentService';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import { runOnlineAction } from '@/store/sync/runOnlineAction';
 import type { AppThunk } from '@/store/types';
@@ -12,5 +12,5 @@ export function markDocumentRead(document: CompanyDocument): AppThunk {
 }
 
 export function acknowledgeDocument(id: string): AppThunk<Promise<CompanyDocument>> {
-  return runOnlineAction((apiClient) => putDocumentAcknowledgement(apiClient, id));
+  return runOnlineAction((apiClient) => putDocumentReceipt(apiClient, id, 'acknowledgement'));
 }
