@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { CompanyRow } from '@/components/company/CompanyRow';
 import { LinkCompanySheet } from '@/components/company/LinkCompanySheet';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -15,15 +14,21 @@ export function CompanyLinkCard({ project }: { project: Project }) {
   const { t } = useTranslation('company');
   const { formatFullDate } = useFormat();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { companyName, linkedAt } = project;
 
-  if (project.linkedAt !== null) {
-    const date = formatFullDate(getWorkDate(project.linkedAt));
+  if (companyName !== null && linkedAt !== null) {
+    const date = formatFullDate(getWorkDate(linkedAt));
     return project.companyVerified ? (
       <Card>
-        <CompanyRow project={project} caption={t('linkedSince', { date })} />
+        <ListRow
+          icon="business"
+          tone="accent"
+          title={companyName}
+          subtitle={t('linkedSince', { date })}
+        />
       </Card>
     ) : (
-      <Banner tone="warning" message={t('unverified', { name: project.companyName })} />
+      <Banner tone="warning" message={t('unverified', { name: companyName })} />
     );
   }
   if (!isProjectLeader(project) || !isActiveProject(project)) return null;

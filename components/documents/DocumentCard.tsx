@@ -24,24 +24,26 @@ export function DocumentCard({ document }: { document: CompanyDocument }) {
         tone="accent"
         title={t(`types.${document.type}`)}
         subtitle={formatPeriod(document.period)}
-        trailing={
-          <>
-            {isUnread(document) && <StatusChip icon="ellipse" tone="danger" label={t('unread')} />}
-            <Icon name="chevron-forward" />
-          </>
-        }
+        trailing={<Icon name="chevron-forward" />}
       />
       <Divider />
       <Row wrap justify="space-between">
         <AppText variant="caption" tone="secondary">
           {t('issuedOn', { date: formatDate(getWorkDate(document.issuedAt)) })}
         </AppText>
-        {isAcknowledgeable(document) &&
-          (document.acknowledgedAt === null ? (
-            <StatusChip icon="alert-circle" tone="warning" label={t('acknowledgement.needed')} />
-          ) : (
-            <StatusChip icon="checkmark-circle" tone="success" label={t('acknowledgement.done')} />
-          ))}
+        <Row wrap gap="xs">
+          {isUnread(document) && <StatusChip icon="ellipse" tone="danger" label={t('unread')} />}
+          {isAcknowledgeable(document) &&
+            (document.acknowledgedAt === null ? (
+              <StatusChip icon="alert-circle" tone="warning" label={t('acknowledgement.needed')} />
+            ) : (
+              <StatusChip
+                icon="checkmark-circle"
+                tone="success"
+                label={t('acknowledgement.done')}
+              />
+            ))}
+        </Row>
       </Row>
     </Card>
   );

@@ -1,10 +1,11 @@
 import type { Project } from '@harupum/domain/project';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/common/Card';
+import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
+import { Icon } from '@/components/common/Icon';
 import { List } from '@/components/common/List';
-import { CompanyRow } from '@/components/company/CompanyRow';
+import { Row } from '@/components/common/Row';
 import { DocumentCard } from '@/components/documents/DocumentCard';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
@@ -22,9 +23,12 @@ export function DocumentsTab({ project }: { project: Project }) {
       keyExtractor={(document) => document.id}
       renderItem={({ item }) => <DocumentCard document={item} />}
       header={
-        <Card>
-          <CompanyRow project={project} caption={t('privacyNote')} />
-        </Card>
+        <Row>
+          <Icon name="lock-closed" size="sm" />
+          <AppText variant="caption" tone="secondary">
+            {t('privacyNote')}
+          </AppText>
+        </Row>
       }
       emptyState={
         <EmptyState
