@@ -21,3 +21,15 @@ export function putJournalEntry(
 export function deleteJournalEntry(apiClient: ApiClient, id: string): Promise<null> {
   return apiClient.request(noContentSchema, { method: 'DELETE', url: `/journal-entries/${id}` });
 }
+
+export function postEntryMove(
+  apiClient: ApiClient,
+  id: string,
+  date: string,
+): Promise<JournalEntry> {
+  return apiClient.request(journalEntrySchema, {
+    method: 'POST',
+    url: `/journal-entries/${id}/move`,
+    data: { date },
+  });
+}

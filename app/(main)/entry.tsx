@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
+import { useRestoredDraft } from '@/components/journal/useRestoredDraft';
 import { EntryForm } from '@/components/journal/EntryForm';
 import { NoProjectsState } from '@/components/projects/NoProjectsState';
 import { ProjectNotFound } from '@/components/projects/ProjectNotFound';
@@ -13,7 +14,12 @@ import { selectIsHistoryLoaded } from '@/store/sync/syncSelectors';
 
 export default function JournalEntryScreen() {
   const { t } = useTranslation('journal');
-  const { projectId, date } = useLocalSearchParams<{ projectId?: string; date?: string }>();
+  const { projectId, date, draftId } = useLocalSearchParams<{
+    projectId?: string;
+    date?: string;
+    draftId?: string;
+  }>();
+  const restoredDraft = useRestoredDraft(draftId);
   const project = useAppSelector((state) =>
     projectId ? selectProject(state, projectId) : selectCurrentProject(state),
   );
@@ -21,12 +27,13 @@ export default function JournalEntryScreen() {
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
 
   if (projectId && !project) return <ProjectNotFound />;
-  if (project && isHistoryLoaded) {
+  if (project && isHistoryLoaded && restoredDraft !== undefined) {
     return (
       <EntryForm
         key={`${projectId}:${date}`}
         initialProject={project}
         requestedDate={dateSchema.safeParse(date).data}
+        restoredDraft={restoredDraft}
       />
     );
   }

@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/common/form/DateField';
 import { FieldFrame } from '@/components/common/form/FieldFrame';
 import { PickerBox } from '@/components/common/form/PickerBox';
-import type { EntryFormValues } from '@/components/journal/entryFormSchema';
+import type { EntryFormValues } from '@/store/journal/entryFormSchema';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useNow';
 import { getLastJournalDate } from '@/store/projects/getLastJournalDate';

@@ -11,10 +11,11 @@ import { useFormat } from '@/hooks/useFormat';
 interface EntryFooterProps {
   workUnits: number;
   payKrw: number | null;
+  disabled: boolean;
 }
 
 /** Keeps the pay in view beside Save, whichever field is being edited. */
-export function EntryFooter({ workUnits, payKrw }: EntryFooterProps) {
+export function EntryFooter({ workUnits, payKrw, disabled }: EntryFooterProps) {
   const { t } = useTranslation(['journal', 'common']);
   const { formatMoney, formatUnits } = useFormat();
 
@@ -28,7 +29,7 @@ export function EntryFooter({ workUnits, payKrw }: EntryFooterProps) {
           {payKrw === null ? '–' : formatMoney(payKrw)}
         </AppText>
       </Column>
-      <SubmitButton label={t('common:save')} style={styles.button} />
+      <SubmitButton label={t('common:save')} disabled={disabled} style={styles.button} />
     </Row>
   );
 }

@@ -1,6 +1,6 @@
-import type { Project } from '@harupum/domain/project';
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -11,21 +11,18 @@ import { TextField } from '@/components/common/form/TextField';
 import { Screen } from '@/components/common/Screen';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { EntryDaySection } from '@/components/journal/EntryDaySection';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { EntryDateSection } from '@/components/journal/EntryDateSection';
+import { EntryExpensesSection } from '@/components/journal/EntryExpensesSection';
+import { PhotosField } from '@/components/photos/PhotosField';
 import { EntryFooter } from '@/components/journal/EntryFooter';
 import { EntryPaySection } from '@/components/journal/EntryPaySection';
 import { EntryTimesSection } from '@/components/journal/EntryTimesSection';
 import { getEntryHref } from '@/components/journal/getEntryHref';
-import { useEntryForm } from '@/components/journal/useEntryForm';
-import { useFormat } from '@/hooks/useFormat';
+import { useEntryForm, type EntryFormOptions } from '@/components/journal/useEntryForm';
 
-interface EntryFormProps {
-  initialProject: Project;
-  requestedDate: string | undefined;
-}
-
-export function EntryForm({ initialProject, requestedDate }: EntryFormProps) {
+export function EntryForm(props: EntryFormOptions) {
   const { t } = useTranslation('journal');
-  const { formatFullDate } = useFormat();
   const {
     form,
     project,
@@ -34,25 +31,41 @@ export function EntryForm({ initialProject, requestedDate }: EntryFormProps) {
     suggestedWorkUnits,
     workUnits,
     payKrw,
-    hasEdits,
-  } = useEntryForm(initialProject, requestedDate);
+    moveViolation,
+    storeDraft,
+    closeDraft,
+    deleteEntry,
+  } = useEntryForm(props);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isNew = originalDay.entry === undefined;
   const openConflictingEntry = (): void => router.replace(getEntryHref(form.values));
 
   return (
     <FormikProvider value={form}>
       <Screen
-        title={isNew ? t('logDay') : formatFullDate(form.values.date)}
+        title={isNew ? t('logDay') : t('entry.title')}
         subtitle={isNew ? undefined : project.name}
         footer={
           conflictingEntry ? (
             <Button label={t('existingEntry.edit')} onPress={openConflictingEntry} />
           ) : (
-            <EntryFooter workUnits={workUnits ?? 0} payKrw={payKrw} />
+            <EntryFooter
+              workUnits={workUnits ?? 0}
+              payKrw={payKrw}
+              disabled={moveViolation !== null}
+            />
           )
         }
       >
-        {isNew && <EntryDaySection project={project} />}
+        {originalDay.entry ? (
+          <EntryDateSection
+            project={project}
+            savedDate={originalDay.entry.date}
+            moveViolation={moveViolation}
+          />
+        ) : (
+          <EntryDaySection project={project} />
+        )}
         {conflictingEntry ? (
           <>
             <Banner title={t('existingEntry.title')} message={t('existingEntry.message')} />
@@ -62,6 +75,14 @@ export function EntryForm({ initialProject, requestedDate }: EntryFormProps) {
           <>
             <EntryPaySection workUnits={workUnits} suggestedWorkUnits={suggestedWorkUnits} />
             <EntryTimesSection project={project} originalAttendances={originalDay.attendances} />
+            <EntryExpensesSection />
+            <Card>
+              <PhotosField
+                name="photoIds"
+                onBeforePick={storeDraft}
+                isDraftRestored={props.restoredDraft !== null}
+              />
+            </Card>
             <Card>
               <TextField
                 name="notes"
@@ -74,7 +95,24 @@ export function EntryForm({ initialProject, requestedDate }: EntryFormProps) {
             </Card>
           </>
         )}
-        <DiscardChangesGuard disabled={!hasEdits} />
+        {!isNew && (
+          <Button
+            variant="dangerTinted"
+            icon="trash-outline"
+            label={t('delete.action')}
+            onPress={() => setIsConfirmingDelete(true)}
+          />
+        )}
+        <ConfirmSheet
+          visible={isConfirmingDelete}
+          title={t('delete.title')}
+          message={t('delete.message')}
+          confirmLabel={t('delete.confirm')}
+          destructive
+          onConfirm={deleteEntry}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+        <DiscardChangesGuard disabled={isConfirmingDelete} onDiscard={() => void closeDraft()} />
       </Screen>
     </FormikProvider>
   );

@@ -8,7 +8,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Column } from '@/components/common/Column';
 import { AttendanceRowFields } from '@/components/journal/AttendanceRowFields';
-import type { EntryFormValues } from '@/components/journal/entryFormSchema';
+import type { EntryFormValues } from '@/store/journal/entryFormSchema';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { AttendanceRow } from '@/store/journal/dayEdit';

@@ -22,4 +22,19 @@ export const journalDescribers: MutationDescribers<JournalPayloads> = {
     title: context.t('sync:mutations.deleteEntry'),
     details: describeDay(dayKey, context),
   }),
+  saveExpense: ({ dayKey, input }, context) => ({
+    icon: 'receipt-outline',
+    title: context.t('expenses:mutations.save'),
+    details: [
+      ...describeDay(dayKey, context),
+      input.category && context.t(`expenses:categories.${input.category}`),
+      input.amountKrw !== undefined && context.format.formatMoney(input.amountKrw),
+      input.memo,
+    ],
+  }),
+  deleteExpense: ({ dayKey }, context) => ({
+    icon: 'trash-outline',
+    title: context.t('expenses:mutations.delete'),
+    details: describeDay(dayKey, context),
+  }),
 };

@@ -11,11 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { toast } from 'sonner-native';
 
-import {
-  createEntryFormValues,
-  entryFormSchema,
-  type EntryFormValues,
-} from '@/components/journal/entryFormSchema';
+import { createFormSnapshot } from '@/components/journal/createFormSnapshot';
+import { useDraftStorage, type DraftStorage } from '@/components/journal/useDraftStorage';
+import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useNow';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -24,74 +22,70 @@ import {
   hasBothTimes,
   resolveManualWorkUnits,
   type DayEdit,
+  type DaySnapshot,
 } from '@/store/journal/dayEdit';
-import { EMPTY_DAY, type DayRecords } from '@/store/journal/dayRecords';
+import type { DayKey } from '@/store/journal/dayRecords';
+import { deleteDay } from '@/store/journal/deleteDay';
+import type { EntryDraft } from '@/store/journal/entryDrafts';
+import {
+  createEntryFormValues,
+  entryFormSchema,
+  type EntryFormValues,
+} from '@/store/journal/entryFormSchema';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
+import { mergeDraft } from '@/store/journal/mergeDraft';
+import { selectMoveViolation, type MoveViolation } from '@/store/journal/moveEntry';
 import { saveDay } from '@/store/journal/saveDay';
-import { getLastJournalDate } from '@/store/projects/getLastJournalDate';
 import { selectProject, selectProjectWage } from '@/store/projects/projectSelectors';
 import type { RootState } from '@/store/types';
 
-interface Snapshot {
-  /** The records that the form opened with. A later sync does not count as the user's edit. */
-  originalDay: DayRecords;
-  initialValues: EntryFormValues;
+export interface EntryFormOptions {
+  initialProject: Project;
+  requestedDate: string | undefined;
+  restoredDraft: EntryDraft | null;
 }
 
-interface EntryFormState extends Pick<Snapshot, 'originalDay'> {
+interface EntryFormState extends DraftStorage {
   form: FormikContextType<EntryFormValues>;
   project: Project;
-  /** An entry of the chosen day that the form has not loaded. It prevents saving. */
+  originalDay: DaySnapshot;
+  /** An entry on the day chosen for a new entry. It prevents saving. */
   conflictingEntry: JournalEntry | undefined;
+  /** Why a saved entry cannot move to the chosen date. */
+  moveViolation: MoveViolation | null;
   /** Null without times. */
   suggestedWorkUnits: number | null;
   workUnits: number | null;
   /** Null while the wage is invalid. */
   payKrw: number | null;
-  /** Choosing a project or a date is not an edit. */
-  hasEdits: boolean;
+  deleteEntry: () => Promise<void>;
 }
 
-function createSnapshot(
-  state: RootState,
-  project: Project,
-  requestedDate: string | undefined,
-  today: string,
-): Snapshot {
-  const requestedDay = requestedDate
-    ? selectDayRecords(state, project.id, requestedDate)
-    : EMPTY_DAY;
-  const originalDay = requestedDay.entry ? requestedDay : EMPTY_DAY;
-  const lastDate = getLastJournalDate(project, today);
-  const newEntryDate = requestedDate && requestedDate < lastDate ? requestedDate : lastDate;
-  const dayKey = { projectId: project.id, date: originalDay.entry?.date ?? newEntryDate };
-  return {
-    originalDay,
-    initialValues: createEntryFormValues(dayKey, originalDay, selectProjectWage(state, project)),
-  };
+function returnToJournal({ projectId, date }: DayKey): void {
+  router.dismissTo({
+    pathname: '/project/[id]',
+    params: { id: projectId, tab: 'journal', period: getPeriod(date) },
+  });
 }
 
-/** Edits the entry of `requestedDate` when there is one, and a new entry otherwise. */
-export function useEntryForm(
-  initialProject: Project,
-  requestedDate: string | undefined,
-): EntryFormState {
-  const { t } = useTranslation();
+export function useEntryForm({
+  initialProject,
+  requestedDate,
+  restoredDraft,
+}: EntryFormOptions): EntryFormState {
+  const { t } = useTranslation(['journal', 'common']);
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const today = useToday();
-  const [{ originalDay, initialValues }] = useState(() =>
-    createSnapshot(store.getState(), initialProject, requestedDate, today),
+  const { createId } = useDeviceServices();
+  const [draftId] = useState(() => restoredDraft?.id ?? createId());
+  const [{ originalDay, originalValues }] = useState(() =>
+    createFormSnapshot(store.getState(), initialProject, requestedDate, today),
   );
-
-  async function submitEntry(edit: DayEdit): Promise<void> {
-    await dispatch(saveDay(originalDay, edit));
-    toast.success(t('saved'));
-    router.dismissTo({
-      pathname: '/project/[id]',
-      params: { id: edit.projectId, tab: 'journal', period: getPeriod(edit.date) },
-    });
-  }
+  const [initialValues] = useState(() =>
+    restoredDraft ? mergeDraft(restoredDraft, originalValues) : originalValues,
+  );
+  const savedEntry = originalDay.entry;
 
   const form = useSchemaForm({ schema: entryFormSchema, initialValues, onSubmit: submitEntry });
   const { values } = form;
@@ -99,28 +93,54 @@ export function useEntryForm(
   const project = useAppSelector((state) => selectProject(state, projectId)) ?? initialProject;
   const projectWageKrw = useAppSelector((state) => selectProjectWage(state, project));
   const currentDay = useAppSelector((state) => selectDayRecords(state, projectId, date));
+  const moveViolation = useAppSelector((state) =>
+    savedEntry ? selectMoveViolation(state, savedEntry, date) : null,
+  );
 
   const times = values.attendances
     .filter(hasBothTimes)
-    .map((row) => getRowTimes(originalDay.attendances, row, date));
+    .map((row) => getRowTimes(originalDay.attendances, row, savedEntry?.date ?? date));
   const suggestedWorkUnits = times.length > 0 ? suggestDayWorkUnits(times) : null;
   // The form's own save creates the entry before the screen has closed.
   const isSaving = form.isSubmitting || form.status !== undefined;
-  const day = isSaving ? { ...currentDay, entry: originalDay.entry } : currentDay;
-  const workUnits = resolveManualWorkUnits(values, day) ?? suggestedWorkUnits;
+  const conflictingEntry = savedEntry || isSaving ? undefined : currentDay.entry;
+  const workUnits =
+    resolveManualWorkUnits(values, { ...currentDay, entry: savedEntry }) ?? suggestedWorkUnits;
   const wageKrw = moneyTextSchema.safeParse(values.wageKrw).data;
 
+  // Choosing the project or the date of a new entry is not an edit.
+  const baseValues = savedEntry
+    ? originalValues
+    : createEntryFormValues({ projectId, date }, originalDay, projectWageKrw);
+  const hasEdits = !isEqual(values, baseValues);
+  const entryDate = conflictingEntry ? undefined : baseValues.date;
+  const draftStorage = useDraftStorage({ id: draftId, entryDate, baseValues, values }, hasEdits);
+
+  async function submitEntry(edit: DayEdit): Promise<void> {
+    await dispatch(saveDay(originalDay, edit));
+    await draftStorage.closeDraft();
+    toast.success(t('common:saved'));
+    returnToJournal(edit);
+  }
+
+  async function deleteEntry(): Promise<void> {
+    await dispatch(deleteDay(originalDay));
+    await draftStorage.closeDraft();
+    toast.success(t('delete.done'));
+    returnToJournal(originalValues);
+  }
+
   return {
-    form,
+    ...draftStorage,
+    // Formik compares with `initialValues`, which already contain a restored draft's edits.
+    form: { ...form, dirty: hasEdits },
     project,
     originalDay,
-    conflictingEntry: originalDay.entry ? undefined : day.entry,
+    conflictingEntry,
+    moveViolation,
     suggestedWorkUnits,
     workUnits,
     payKrw: wageKrw === undefined ? null : calculatePay(workUnits ?? 0, wageKrw),
-    hasEdits: !isEqual(
-      values,
-      createEntryFormValues({ projectId, date }, originalDay, projectWageKrw),
-    ),
+    deleteEntry,
   };
 }

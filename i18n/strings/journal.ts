@@ -15,6 +15,7 @@ const en = {
     message: 'Clocking out adds one for you. You can also log a day yourself.',
   },
   entry: {
+    title: 'Journal entry',
     project: 'Project',
     date: 'Date',
     startTime: 'Clock-in time',
@@ -39,6 +40,19 @@ const en = {
     message: 'Edit it, or choose another date.',
     edit: 'Edit this entry',
   },
+  move: {
+    notice: 'Saving moves the hours, expenses and photos to this date. This needs a connection.',
+    dateOccupied: 'That date already has an entry. Choose another date.',
+    unsentPhotos: "You can change the date once this entry's photos are sent.",
+    undo: 'Keep original date',
+  },
+  delete: {
+    action: 'Delete entry',
+    title: 'Delete this entry?',
+    message: "Its work units, hours, expenses, photos and notes are deleted. This can't be undone.",
+    confirm: 'Delete',
+    done: 'Entry deleted',
+  },
 };
 
 const ko: typeof en = {
@@ -58,6 +72,7 @@ const ko: typeof en = {
     message: '퇴근을 누르면 자동으로 기록돼요. 직접 적을 수도 있어요.',
   },
   entry: {
+    title: '작업일지',
     project: '현장',
     date: '날짜',
     startTime: '출근 시간',
@@ -81,6 +96,19 @@ const ko: typeof en = {
     title: '이미 기록이 있는 날이에요',
     message: '기록을 수정하거나 다른 날짜를 골라 주세요.',
     edit: '이 기록 수정',
+  },
+  move: {
+    notice: '저장하면 근무 시간, 경비, 사진도 이 날짜로 옮겨져요. 인터넷 연결이 필요해요.',
+    dateOccupied: '이미 기록이 있는 날이에요. 다른 날짜를 골라 주세요.',
+    unsentPhotos: '사진 전송이 끝나면 날짜를 바꿀 수 있어요.',
+    undo: '원래 날짜로',
+  },
+  delete: {
+    action: '작업일지 삭제',
+    title: '이 작업일지를 삭제할까요?',
+    message: '이 날의 공수, 근무 시간, 경비, 사진, 메모가 모두 지워져요. 되돌릴 수 없어요.',
+    confirm: '삭제',
+    done: '작업일지를 삭제했어요',
   },
 };
 

@@ -4,6 +4,7 @@ import {
   type Attendance,
   type AttendanceTimes,
 } from '@harupum/domain/attendance';
+import type { Expense } from '@harupum/domain/expense';
 import type { JournalEntry } from '@harupum/domain/journalEntry';
 import { getWorkTime } from '@harupum/domain/time';
 import { isEqual } from 'es-toolkit';
@@ -21,11 +22,19 @@ export interface AttendanceRow {
   isConfirmed: boolean;
 }
 
+/** The records that the form opened with. A later sync does not count as the user's edit. */
+export interface DaySnapshot extends DayRecords {
+  /** Uploaded and unsent photos. */
+  photoIds: string[];
+}
+
 export interface DayEdit extends DayKey {
   attendances: AttendanceRow[];
   /** Null until the user chooses the units. */
   workUnits: number | null;
   wageKrw: number;
+  expenses: Pick<Expense, 'id' | 'category' | 'amountKrw' | 'memo'>[];
+  photoIds: string[];
   notes: string;
 }
 

@@ -6,15 +6,17 @@ import {
 
 import { deleteJournalEntry, putJournalEntry } from '@/services/journalEntryService';
 import { getDayRecords, pruneEntry, upsertEntry, type DayKey } from '@/store/journal/dayRecords';
+import { expenseMutations, type ExpensePayloads } from '@/store/journal/expenseMutations';
 import { putRecord } from '@/store/sync/monthRecords';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
 
-export interface JournalPayloads {
+export interface JournalPayloads extends ExpensePayloads {
   saveEntry: { id: string; input: JournalEntryInput };
   deleteEntry: { id: string; dayKey: DayKey };
 }
 
 export const journalMutations: MutationHandlers<JournalPayloads> = {
+  ...expenseMutations,
   saveEntry: {
     applyChange(records, { input }, { userId }) {
       const entry = upsertEntry(records, { ...input, userId }, input.initialWageKrw);

@@ -70,6 +70,9 @@ function getMutationDayKey(mutation: Mutation): DayKey | null {
       return mutation.payload.input;
     case 'deleteAttendance':
     case 'deleteEntry':
+    case 'saveExpense':
+    case 'deleteExpense':
+    case 'deletePhoto':
       return mutation.payload.dayKey;
     default:
       return null;

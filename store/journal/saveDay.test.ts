@@ -50,9 +50,13 @@ function editDay(phone, date, changes, original = getDay(phone, date)) {
     attendances: compact(original.attendances.map(createAttendanceRow)),
     workUnits: getManualWorkUnits(original.entry),
     wageKrw: original.entry?.wageKrw ?? project.defaultWageKrw,
+    expenses: original.expenses,
+    photoIds: [],
     notes: original.entry?.notes ?? '',
   };
-  return phone.dispatch(saveDay(original, { projectId, date, ...displayedValues, ...changes }));
+  return phone.dispatch(
+    saveDay({ ...original, photoIds: [] }, { projectId, date, ...displayedValues, ...changes }),
+  );
 }
 
 function listQueuedTypes(phone) {
@@ -171,4 +175,14 @@ test('rejects a date after the project was archived', async () => {
   });
 
   await expect(editDay(phone, TODAY, {})).rejects.toMatchObject({ code: 'project_archived' });
+});
+
+test('deletes a replaced expense before it creates the replacement', async () => {
+  const phone = await createOfflinePhone();
+  const fields = { category: 'meals', amountKrw: 12_000, memo: '' };
+  await editDay(phone, LOGGED_DATE, { expenses: [{ id: crypto.randomUUID(), ...fields }] });
+
+  await editDay(phone, LOGGED_DATE, { expenses: [{ id: crypto.randomUUID(), ...fields }] });
+
+  expect(listQueuedTypes(phone).at(-1)).toEqual(['deleteExpense', 'saveExpense']);
 });

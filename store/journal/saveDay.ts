@@ -13,8 +13,13 @@ import {
   getRowTimes,
   resolveManualWorkUnits,
   type DayEdit,
+  type DaySnapshot,
 } from '@/store/journal/dayEdit';
-import type { DayRecords } from '@/store/journal/dayRecords';
+import { createExpenseWrites } from '@/store/journal/createExpenseWrites';
+import { moveEntry } from '@/store/journal/moveEntry';
+import { createPhotoWrites, queueEntryPhotos } from '@/store/photos/entryPhotos';
+import { findRecord } from '@/store/sync/monthRecords';
+import { selectRecords } from '@/store/sync/syncSelectors';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { createSaveEntryMutation } from '@/store/journal/journalThunks';
 import { selectInitialWage, selectProject } from '@/store/projects/projectSelectors';
@@ -58,26 +63,44 @@ function createEntryWrites(
   return Object.keys(changes).length > 0 ? [createSaveEntryMutation(state, edit, changes)] : [];
 }
 
-/** Queues, as one item, the differences between `edit` and the records that the form displayed. */
-export function saveDay(original: DayRecords, edit: DayEdit): AppThunk {
+function createAttendanceDeletions(
+  state: RootState,
+  originals: Attendance[],
+  edit: DayEdit,
+): Mutation[] {
+  return (
+    differenceBy(originals, edit.attendances, ({ id }) => id)
+      .filter(({ clockOutAt }) => clockOutAt !== null)
+      // The current record has the new date when the entry has moved.
+      .map((original) => findRecord(selectRecords(state), 'attendances', original.id) ?? original)
+      .map(createDeleteAttendanceMutation)
+  );
+}
+
+/**
+ * Queues, as one item, the differences between `edit` and the records that the form displayed.
+ * A saved entry moves to `edit.date` first; when that fails, nothing is saved.
+ */
+export function saveDay(original: DaySnapshot, edit: DayEdit): AppThunk {
   return async (dispatch, getState, { timeSource }) => {
-    const state = getState();
-    const project = selectProject(state, edit.projectId);
+    const project = selectProject(getState(), edit.projectId);
     const violation = project && findJournalDateViolation(project, edit.date, timeSource.now());
     if (violation) throw violation;
+    if (original.entry && original.entry.date !== edit.date) {
+      await dispatch(moveEntry(original.entry, edit.date));
+    }
 
-    const removedAttendances = differenceBy(
-      original.attendances,
-      edit.attendances,
-      ({ id }) => id,
-    ).filter(({ clockOutAt }) => clockOutAt !== null);
+    const state = getState();
     await dispatch(
       enqueueMutations([
         ...createAttendanceWrites(state, original.attendances, edit),
         ...createEntryWrites(state, original.entry, edit),
-        // Deletions come last: an entry that is empty in between is deleted, with its wage.
-        ...removedAttendances.map(createDeleteAttendanceMutation),
+        ...createExpenseWrites(original.expenses, edit),
+        // Deletions follow the writes: an entry that is empty in between is deleted, with its wage.
+        ...createAttendanceDeletions(state, original.attendances, edit),
+        ...createPhotoWrites(state, original.photoIds, edit),
       ]),
     );
+    await dispatch(queueEntryPhotos(edit));
   };
 }

@@ -1,5 +1,5 @@
 import { createAttendanceTimes } from '@harupum/domain/attendance';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { enterText, pressChip } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
@@ -31,6 +31,11 @@ async function startServerWithProject() {
   return { server, worker, projectId };
 }
 
+function putEightHourAttendance(worker, projectId) {
+  const times = createAttendanceTimes('2026-03-06', '07:00', '15:00');
+  return worker.put(`/attendances/${crypto.randomUUID()}`, { projectId, ...times });
+}
+
 test('a new personal project is tagged Personal and has an empty journal', async () => {
   const server = await startRealServer();
   const phone = await renderApp({ backend: server, login: null });
@@ -51,10 +56,7 @@ test('a new personal project is tagged Personal and has an empty journal', async
 
 test('editing an 8-hour entry to 1.5 units gives pay of 270,000', async () => {
   const { server, worker, projectId } = await startServerWithProject();
-  await worker.put(`/attendances/${crypto.randomUUID()}`, {
-    projectId,
-    ...createAttendanceTimes('2026-03-06', '07:00', '15:00'),
-  });
+  await putEightHourAttendance(worker, projectId);
   const phone = await renderApp({ backend: server, path: `/project/${projectId}` });
 
   await pressButton(/Mar 6/);
@@ -67,6 +69,26 @@ test('editing an 8-hour entry to 1.5 units gives pay of 270,000', async () => {
   expect(screen.getByRole('button', { name: /Mar 6/ })).toHaveTextContent(/₩270,000/);
   const { body } = await worker.get('/journal-entries');
   expect(body.items).toMatchObject([{ workUnits: 1.5, payKrw: 270_000 }]);
+});
+
+test("a 12,000 meals expense appears in Career's month total and leaves the pay unchanged", async () => {
+  const { server, worker, projectId } = await startServerWithProject();
+  await putEightHourAttendance(worker, projectId);
+  const phone = await renderApp({ backend: server, path: `/project/${projectId}` });
+
+  await pressButton(/Mar 6/);
+  await pressButton('Add expense');
+  await enterText('Amount', '12000');
+  await pressButton('Save');
+  await screen.findByRole('tab', { name: 'Journal' });
+  await phone.runSync();
+  await pressButton('Back');
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Career' }));
+
+  expect((await screen.findByText('Pay for Mar')).parent).toHaveTextContent(/₩180,000/);
+  expect(screen.getByText('Expenses').parent).toHaveTextContent(/₩12,000/);
+  const { body } = await worker.get('/sync');
+  expect(body.expenses).toMatchObject([{ category: 'meals', amountKrw: 12_000 }]);
 });
 
 test('a personal project has no Documents tab', async () => {

@@ -9,10 +9,11 @@ import { DiscardChangesSheet } from '@/components/common/form/DiscardChangesShee
 interface DiscardChangesGuardProps {
   /** Set before leaving for a reason other than a submit, such as deleting the record. */
   disabled?: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before the user leaves a screen whose `useSchemaForm` has unsubmitted edits. */
-export function DiscardChangesGuard({ disabled = false }: DiscardChangesGuardProps) {
+export function DiscardChangesGuard({ disabled = false, onDiscard }: DiscardChangesGuardProps) {
   const form = useFormikContext();
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const [isDiscarded, setIsDiscarded] = useState(false);
@@ -24,6 +25,7 @@ export function DiscardChangesGuard({ disabled = false }: DiscardChangesGuardPro
   });
 
   function discardChanges(): void {
+    onDiscard?.();
     setIsDiscarded(true);
     setBlockedNavigation(null);
     blockedNavigation?.repeat();

@@ -1,11 +1,13 @@
-import { dateSchema, idSchema, longTextSchema } from '@harupum/domain/fields';
+import { expenseCategorySchema } from '@harupum/domain/expense';
+import { dateSchema, idSchema, longTextSchema, mediumTextSchema } from '@harupum/domain/fields';
 import { moneyTextSchema } from '@harupum/domain/input';
+import { MAX_EXPENSES_PER_ENTRY, MAX_PHOTOS_PER_ENTRY } from '@harupum/domain/limits';
 import { workUnitsSchema } from '@harupum/domain/workUnits';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
-import { createAttendanceRow, getManualWorkUnits } from '@/store/journal/dayEdit';
-import type { DayKey, DayRecords } from '@/store/journal/dayRecords';
+import { createAttendanceRow, getManualWorkUnits, type DaySnapshot } from '@/store/journal/dayEdit';
+import type { DayKey } from '@/store/journal/dayRecords';
 import { formatNumber } from '@/utils/format';
 
 const timeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
@@ -23,6 +25,17 @@ export const entryFormSchema = z.object({
   ),
   workUnits: workUnitsSchema.nullable(),
   wageKrw: moneyTextSchema,
+  expenses: z
+    .array(
+      z.object({
+        id: z.string(),
+        category: expenseCategorySchema,
+        amountKrw: moneyTextSchema,
+        memo: mediumTextSchema,
+      }),
+    )
+    .max(MAX_EXPENSES_PER_ENTRY),
+  photoIds: z.array(z.string()).max(MAX_PHOTOS_PER_ENTRY),
   notes: longTextSchema,
 });
 
@@ -30,7 +43,7 @@ export type EntryFormValues = z.input<typeof entryFormSchema>;
 
 export function createEntryFormValues(
   dayKey: DayKey,
-  { entry, attendances }: DayRecords,
+  { entry, attendances, expenses, photoIds }: DaySnapshot,
   projectWageKrw: number,
 ): EntryFormValues {
   return {
@@ -38,6 +51,13 @@ export function createEntryFormValues(
     attendances: compact(attendances.map(createAttendanceRow)),
     workUnits: getManualWorkUnits(entry),
     wageKrw: formatNumber(entry?.wageKrw ?? projectWageKrw),
+    expenses: expenses.map(({ id, category, amountKrw, memo }) => ({
+      id,
+      category,
+      amountKrw: formatNumber(amountKrw),
+      memo,
+    })),
+    photoIds,
     notes: entry?.notes ?? '',
   };
 }
