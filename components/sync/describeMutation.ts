@@ -12,6 +12,7 @@ import { documentDescribers } from '@/components/documents/documentDescribers';
 import { taskDescribers } from '@/components/tasks/taskDescribers';
 import { tbmDescribers } from '@/components/tbm/tbmDescribers';
 import { photoDescribers } from '@/components/photos/photoDescribers';
+import { paymentDescribers } from '@/components/pay/paymentDescribers';
 
 // A new mutation type fails the type check until it has a describer here.
 const describers: MutationDescribers<MutationPayloads> = {
@@ -23,6 +24,7 @@ const describers: MutationDescribers<MutationPayloads> = {
   ...taskDescribers,
   ...tbmDescribers,
   ...photoDescribers,
+  ...paymentDescribers,
 };
 
 export function describeMutation<Type extends MutationType>(

@@ -12,11 +12,13 @@ import { seedTasks } from './seedTasks.ts';
 import { seedTbmReports } from './seedTbmReports.ts';
 import { seedPhotos } from './seedPhotos.ts';
 import { seedCompany } from './seedCompany.ts';
+import { seedPay } from './seedPay.ts';
 
 /** One function per feature, run in this order. */
 const FEATURE_SEEDS: FeatureSeed[] = [
   seedMemberships,
   seedHistory,
+  seedPay,
   seedTasks,
   seedTbmReports,
   seedPhotos,

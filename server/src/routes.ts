@@ -22,6 +22,8 @@ import { registerCompanyProjectRoutes } from './companies/projectRoutes.ts';
 import { registerCompanyTaskRoutes } from './companies/taskRoutes.ts';
 import { registerCompanyDocumentRoutes } from './companies/documentRoutes.ts';
 import { registerExpenseRoutes } from './expenses/routes.ts';
+import { registerPaySettingsRoutes } from './paySettings/routes.ts';
+import { registerPaymentRoutes } from './payments/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -50,6 +52,8 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerPhotoRoutes(signedInScope, context);
     registerLinkCodeRoute(signedInScope, context);
     registerExpenseRoutes(signedInScope, context);
+    registerPaySettingsRoutes(signedInScope, context);
+    registerPaymentRoutes(signedInScope, context);
   });
 
   await app.register(async (companyScope: App) => {

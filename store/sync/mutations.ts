@@ -12,6 +12,7 @@ import { documentMutations, type DocumentPayloads } from '@/store/documents/docu
 import { taskMutations, type TaskPayloads } from '@/store/tasks/taskMutations';
 import { tbmMutations, type TbmPayloads } from '@/store/tbm/tbmMutations';
 import { photoMutations, type PhotoPayloads } from '@/store/photos/photoMutations';
+import { paymentMutations, type PaymentPayloads } from '@/store/pay/paymentMutations';
 
 // Mutation types and payloads are stored on the phone: renaming one needs a storage migration.
 export type MutationPayloads = AccountPayloads &
@@ -21,7 +22,8 @@ export type MutationPayloads = AccountPayloads &
   DocumentPayloads &
   TaskPayloads &
   TbmPayloads &
-  PhotoPayloads;
+  PhotoPayloads &
+  PaymentPayloads;
 
 const handlers: MutationHandlers<MutationPayloads> = {
   ...accountMutations,
@@ -32,6 +34,7 @@ const handlers: MutationHandlers<MutationPayloads> = {
   ...taskMutations,
   ...tbmMutations,
   ...photoMutations,
+  ...paymentMutations,
 };
 
 export type MutationType = keyof MutationPayloads;

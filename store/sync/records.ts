@@ -8,6 +8,7 @@ import type { Membership } from '@harupum/domain/membership';
 import type { CompanyDocument } from '@harupum/domain/document';
 import type { Task } from '@harupum/domain/task';
 import type { TbmReport } from '@harupum/domain/tbmReport';
+import type { PaySettings } from '@harupum/domain/paySettings';
 
 /** The record type of each resource that `GET /sync` replicates. */
 export interface ReplicatedRecords {
@@ -31,6 +32,7 @@ export interface Lists {
   documents: CompanyDocument[];
   tasks: Task[];
   tbmReports: TbmReport[];
+  paySettings: PaySettings[];
 }
 export type ListName = keyof Lists;
 
@@ -41,6 +43,7 @@ export const EMPTY_LISTS: Lists = {
   documents: [],
   tasks: [],
   tbmReports: [],
+  paySettings: [],
 };
 
 export const LIST_NAMES = Object.keys(EMPTY_LISTS) as ListName[];
