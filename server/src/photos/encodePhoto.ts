@@ -9,8 +9,10 @@ import sharp, { type Metadata } from 'sharp';
 
 // Large enough for a feed card, which is as wide as the screen.
 const THUMBNAIL_EDGE_PX = 720;
-const JPEG_QUALITY = 80;
+// Optimized coding would hold the whole image in memory.
+const JPEG_OPTIONS = { quality: 80, optimiseCoding: false };
 const MAX_DECODER_BYTES = 160 * 1024 * 1024;
+const STREAMED_ROW_COUNT = 2000;
 
 // JPEG, PNG and WebP. No other content reaches a decoder, in particular no SVG.
 const SIGNATURE_PATTERN = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
@@ -32,9 +34,10 @@ function estimateDecoderBytes({
   chromaSubsampling,
   isProgressive,
 }: Metadata): number {
-  if (format !== 'webp' && !isProgressive) return 0;
+  const isStreamed = format !== 'webp' && !isProgressive;
+  const rowCount = isStreamed ? Math.min(height, STREAMED_ROW_COUNT) : height;
   const samplesPerPixel = chromaSubsampling === '4:2:0' ? 1.5 : channels;
-  return width * height * samplesPerPixel * Uint16Array.BYTES_PER_ELEMENT;
+  return width * rowCount * samplesPerPixel * Uint16Array.BYTES_PER_ELEMENT;
 }
 
 async function requireSupportedImage(filePath: string): Promise<void> {
@@ -54,7 +57,7 @@ async function requireSupportedImage(filePath: string): Promise<void> {
   if (estimateDecoderBytes(metadata) > MAX_DECODER_BYTES) {
     throw new DomainError(
       'photo_too_large',
-      `A file of ${dimensions} must be a baseline JPEG or a non-interlaced PNG`,
+      `file of ${dimensions} needs too much memory to decode: reduce it or send a baseline JPEG`,
     );
   }
 }
@@ -63,7 +66,7 @@ function encodeJpeg(input: string | Buffer, maxEdgePx: number): Promise<Buffer> 
   return sharp(input, { autoOrient: true })
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(throwInvalidPhoto);
 }
