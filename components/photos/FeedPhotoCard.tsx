@@ -49,21 +49,9 @@ export function FeedPhotoCard({ photo, project, onOpen, onEdit, onDelete }: Feed
           </AppText>
         </Column>
         <Row gap="none" style={styles.actions}>
-          {canEdit && (
-            <IconButton
-              icon="create-outline"
-              label={t('feed.edit')}
-              tone="neutral"
-              onPress={onEdit}
-            />
-          )}
+          {canEdit && <IconButton icon="create-outline" label={t('feed.edit')} onPress={onEdit} />}
           {canDelete && (
-            <IconButton
-              icon="trash-outline"
-              label={t('delete.action')}
-              tone="neutral"
-              onPress={onDelete}
-            />
+            <IconButton icon="trash-outline" label={t('delete.action')} onPress={onDelete} />
           )}
         </Row>
       </Row>

@@ -5,7 +5,7 @@ import { difference } from 'es-toolkit';
 import type { DayKey } from '@/store/journal/dayRecords';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { getPhotoFile } from '@/store/photos/photoFiles';
-import { selectEntryPhotoIds, selectUpload } from '@/store/photos/photoSelectors';
+import { selectUpload } from '@/store/photos/photoSelectors';
 import { addUpload } from '@/store/photos/uploadStorage';
 import { requireUserId } from '@/store/session/sessionSelectors';
 import type { Mutation } from '@/store/sync/mutations';
@@ -17,15 +17,14 @@ interface PhotosEdit extends DayKey {
   photoIds: string[];
 }
 
-function createDeleteMutations(photoIds: string[], { projectId, date }: DayKey): Mutation[] {
+export function createDeletePhotoMutations(
+  photoIds: string[],
+  { projectId, date }: DayKey,
+): Mutation[] {
   return photoIds.map((id) => ({
     type: 'deletePhoto',
     payload: { id, dayKey: { projectId, date } },
   }));
-}
-
-export function createDeleteEntryPhotoMutations(state: RootState, dayKey: DayKey): Mutation[] {
-  return createDeleteMutations(selectEntryPhotoIds(state, dayKey.projectId, dayKey.date), dayKey);
 }
 
 /** These must end their queue item: an earlier deletion can remove the entry that an upload needs. */
@@ -35,7 +34,7 @@ export function createPhotoWrites(
   edit: PhotosEdit,
 ): Mutation[] {
   const { projectId, date, wageKrw, photoIds } = edit;
-  const deletions = createDeleteMutations(difference(originalPhotoIds, photoIds), edit);
+  const deletions = createDeletePhotoMutations(difference(originalPhotoIds, photoIds), edit);
   const savedIds = selectDayRecords(state, projectId, date).entry?.photoIds ?? [];
   if (difference(photoIds, savedIds).length === 0) return deletions;
 

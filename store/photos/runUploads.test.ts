@@ -3,7 +3,7 @@ import { getPhotoFilePath } from '@harupum/domain/photo';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { saveEntry } from '@/store/journal/journalThunks';
 import {
-  createDeleteEntryPhotoMutations,
+  createDeletePhotoMutations,
   createPhotoWrites,
   queueEntryPhotos,
 } from '@/store/photos/entryPhotos';
@@ -243,10 +243,10 @@ test('retryUpload re-creates an entry that another phone deleted', async () => {
 });
 
 test('a photo deleted during its upload stays deleted', async () => {
-  await attachPhoto();
+  const id = await attachPhoto();
   const completeRun = await startHeldUpload();
 
-  await phone.dispatch(enqueueMutations(createDeleteEntryPhotoMutations(phone.getState(), day)));
+  await phone.dispatch(enqueueMutations(createDeletePhotoMutations([id], day)));
   await phone.runSync();
   await completeRun();
 
