@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { moneySchema } from './fields.ts';
+
 export const paySettingsSchema = z.object({
   projectId: z.string(),
   /** The member's own daily wage; null selects the project's default. */
@@ -12,3 +14,22 @@ export const paySettingsSchema = z.object({
   trackPayments: z.boolean(),
 });
 export type PaySettings = z.infer<typeof paySettingsSchema>;
+
+export const paySettingsFieldsSchema = paySettingsSchema
+  .omit({ projectId: true })
+  .extend({ wageKrw: moneySchema.nullable() });
+export type PaySettingsFields = z.infer<typeof paySettingsFieldsSchema>;
+
+export const paySettingsInputSchema = paySettingsFieldsSchema.partial();
+export type PaySettingsInput = z.infer<typeof paySettingsInputSchema>;
+
+/** The settings of a member who has saved none. */
+export const PAY_SETTINGS_DEFAULTS: PaySettingsFields = {
+  wageKrw: null,
+  deductionMode: 'none',
+  payCycle: 'monthly',
+  employmentInsurance: false,
+  nationalPension: false,
+  healthInsurance: false,
+  trackPayments: false,
+};
