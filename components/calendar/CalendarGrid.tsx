@@ -26,7 +26,7 @@ export function CalendarGrid({ days, renderDay, onSwipe }: CalendarGridProps) {
   const { weekdayNames } = useFormat();
   const daysBySunday = groupBy(days, ({ date }) => addDays(date, -getWeekday(date)));
   const swipeGesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
     failOffsetY: [-DRAG_SLOP, DRAG_SLOP],
     onDeactivate: ({ translationX, canceled }) => {

@@ -8,6 +8,7 @@ import { TotalsCard, type TotalsCardProps } from '@/components/career/TotalsCard
 import { EmptyState } from '@/components/common/EmptyState';
 import { List } from '@/components/common/List';
 import { Section } from '@/components/common/Section';
+import { OutstandingMonthsSection } from '@/components/pay/OutstandingMonthsSection';
 import { FirstPullBoundary } from '@/components/projects/FirstPullBoundary';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
@@ -35,6 +36,11 @@ export function CareerSummary({ onOpenMonth }: { onOpenMonth: (period: string) =
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const hasTotals = isHistoryLoaded && career.months.length > 0;
 
+  function openJournal(id: string): void {
+    const latestMonth = career.months.find((month) => id in month.totalsByProjectId);
+    router.push({ pathname: '/project/[id]', params: { id, period: latestMonth?.period } });
+  }
+
   const items: SummaryItem[] = [
     { key: 'byProject', type: 'heading', title: t('byProject') },
     ...career.projects.map(({ projectId: id, totals }): SummaryItem => ({
@@ -43,7 +49,7 @@ export function CareerSummary({ onOpenMonth }: { onOpenMonth: (period: string) =
       card: {
         title: projectsById[id]?.name ?? '',
         totals,
-        onPress: () => router.push({ pathname: '/project/[id]', params: { id } }),
+        onPress: () => openJournal(id),
       },
     })),
     { key: 'byMonth', type: 'heading', title: t('byMonth') },
@@ -65,7 +71,12 @@ export function CareerSummary({ onOpenMonth }: { onOpenMonth: (period: string) =
       }
       loading={!isHistoryLoaded}
       header={
-        hasTotals && <CareerOverview career={career} year={year} onChangeYear={setSelectedYear} />
+        hasTotals && (
+          <>
+            <CareerOverview career={career} year={year} onChangeYear={setSelectedYear} />
+            <OutstandingMonthsSection />
+          </>
+        )
       }
       emptyState={
         <FirstPullBoundary>

@@ -16,6 +16,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 
 const MONTH_COUNT = 12;
 const CHART_HEIGHT = 190;
+const Y_TICK_COUNT = 4;
 
 const AXIS_UNITS: Record<Language, { amountKrw: number; suffix: string }> = {
   ko: { amountKrw: 10_000, suffix: '만' },
@@ -51,6 +52,10 @@ export function PayChart({ months, lastPeriod }: { months: CareerMonth[]; lastPe
   if (!highestBar) return null;
   const averagePayKrw = Math.round(meanBy(paidBars, ({ payKrw }) => payKrw));
 
+  function formatAxisLabel(payKrw: number): string {
+    return payKrw === 0 ? '0' : formatNumber(payKrw / axisUnit.amountKrw) + axisUnit.suffix;
+  }
+
   return (
     <Card gap="sm">
       <ListRow
@@ -71,7 +76,8 @@ export function PayChart({ months, lastPeriod }: { months: CareerMonth[]; lastPe
             height={CHART_HEIGHT}
             theme={CHART_THEME}
             labelStrategy="show"
-            formatYLabel={(payKrw) => formatNumber(payKrw / axisUnit.amountKrw) + axisUnit.suffix}
+            yTickCount={Y_TICK_COUNT}
+            formatYLabel={formatAxisLabel}
             accessibilityLabel={t('chart.title')}
           />
         )}

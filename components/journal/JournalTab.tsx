@@ -10,6 +10,7 @@ import { List } from '@/components/common/List';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { getEntryHref } from '@/components/journal/getEntryHref';
 import { MonthSummaryCard } from '@/components/journal/MonthSummaryCard';
+import { PayLinksCard } from '@/components/pay/PayLinksCard';
 import { InactiveProjectBanner } from '@/components/projects/InactiveProjectBanner';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
@@ -37,6 +38,7 @@ export function JournalTab({ project }: { project: Project }) {
     router.push(getEntryHref({ projectId: project.id, date: latestUnloggedDate }));
   }
   const logDayAction: ButtonAction = { label: t('logDay'), icon: 'add', onPress: openNewEntry };
+  const payLinks = <PayLinksCard project={project} period={period} />;
 
   return (
     <List
@@ -58,11 +60,13 @@ export function JournalTab({ project }: { project: Project }) {
           {entries.length > 0 && (
             <>
               <MonthSummaryCard projectId={project.id} period={period} />
+              {payLinks}
               <Button {...logDayAction} variant="tinted" />
             </>
           )}
         </>
       }
+      footer={entries.length === 0 && payLinks}
       emptyState={
         <EmptyState
           icon="calendar-outline"

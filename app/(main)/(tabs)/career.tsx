@@ -10,6 +10,8 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { MonthSummaryCard } from '@/components/journal/MonthSummaryCard';
+import { OutstandingMonthsSection } from '@/components/pay/OutstandingMonthsSection';
+import { FirstPullBoundary } from '@/components/projects/FirstPullBoundary';
 import { useToday } from '@/hooks/useNow';
 import { usePeriodParam } from '@/hooks/usePeriodParam';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
@@ -50,10 +52,11 @@ export default function CareerScreen() {
           onOpenMonth={(month) => router.setParams({ tab: 'calendar', period: month })}
         />
       ) : (
-        <>
+        <FirstPullBoundary>
           <MonthCalendar period={period} onChangePeriod={setPeriod} />
           <MonthSummaryCard period={period} />
-        </>
+          <OutstandingMonthsSection />
+        </FirstPullBoundary>
       )}
       {isExportOpen && (
         <ExportSheet
