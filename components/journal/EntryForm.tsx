@@ -32,6 +32,7 @@ export function EntryForm(props: EntryFormOptions) {
     workUnits,
     payKrw,
     moveViolation,
+    hasUnsavedEdits,
     storeDraft,
     closeDraft,
     deleteEntry,
@@ -112,7 +113,7 @@ export function EntryForm(props: EntryFormOptions) {
           onConfirm={deleteEntry}
           onClose={() => setIsConfirmingDelete(false)}
         />
-        <DiscardChangesGuard disabled={isConfirmingDelete} onDiscard={() => void closeDraft()} />
+        <DiscardChangesGuard hasChanges={hasUnsavedEdits} onDiscard={() => void closeDraft()} />
       </Screen>
     </FormikProvider>
   );

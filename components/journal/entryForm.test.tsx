@@ -47,7 +47,16 @@ async function addGalleryPhoto(expectedLabel) {
   await screen.findByRole('button', { name: 'Save', busy: false });
 }
 
+async function pressGalleryAndHold(phone, methodName) {
+  const heldMethod = jest.spyOn(phone.deviceServices.photos, methodName);
+  heldMethod.mockReturnValueOnce(new Promise(() => undefined));
+  await pressButton('Gallery');
+  await waitUntil(() => heldMethod.mock.calls.length > 0);
+}
+
 async function restartApp(phone, path = '/') {
+  // An ended process runs no unmount effect.
+  phone.deviceServices.keyValueStore.stopWritesAfter(0);
   await phone.restart();
   await renderApp({ phone, path });
 }
@@ -203,15 +212,32 @@ describe('deletion', () => {
 describe('unfinished form', () => {
   test('reopens with its note after the process is ended in the gallery', async () => {
     const phone = await openForm({ date: '2026-03-09' });
-    const pickFromGallery = jest.spyOn(phone.deviceServices.photos, 'pickFromGallery');
-    pickFromGallery.mockReturnValue(new Promise(() => undefined));
     await enterText('Notes', '3층 배근');
-    await pressButton('Gallery');
-    await waitUntil(() => pickFromGallery.mock.calls.length > 0);
+    await pressGalleryAndHold(phone, 'pickFromGallery');
 
     await restartApp(phone);
 
     expect(await screen.findByDisplayValue('3층 배근')).toBeOnTheScreen();
+  });
+
+  test("reopens without edits to receive the gallery's selection", async () => {
+    const phone = await openForm({ date: '2026-03-09' });
+    await pressGalleryAndHold(phone, 'pickFromGallery');
+    phone.deviceServices.photos.pendingSelection = [TEST_JPEG];
+
+    await restartApp(phone);
+
+    expect(await screen.findByText('Photos 1/10')).toBeOnTheScreen();
+  });
+
+  test('asks before leaving while a photo is being imported', async () => {
+    const phone = await openForm();
+    await enterText('Notes', '3층 배근');
+    await pressGalleryAndHold(phone, 'resizePhoto');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   test('uploads the photos picked before and during the restart', async () => {

@@ -6,7 +6,7 @@ import { calculatePay, suggestDayWorkUnits } from '@harupum/domain/workUnits';
 import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { FormikContextType } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { toast } from 'sonner-native';
@@ -58,6 +58,7 @@ interface EntryFormState extends DraftStorage {
   workUnits: number | null;
   /** Null while the wage is invalid. */
   payKrw: number | null;
+  hasUnsavedEdits: boolean;
   deleteEntry: () => Promise<void>;
 }
 
@@ -85,6 +86,7 @@ export function useEntryForm({
   const [initialValues] = useState(() =>
     restoredDraft ? mergeDraft(restoredDraft, originalValues) : originalValues,
   );
+  const [completedDay, setCompletedDay] = useState<DayKey | null>(null);
   const savedEntry = originalDay.entry;
 
   const form = useSchemaForm({ schema: entryFormSchema, initialValues, onSubmit: submitEntry });
@@ -120,20 +122,24 @@ export function useEntryForm({
     await dispatch(saveDay(originalDay, edit));
     await draftStorage.closeDraft();
     toast.success(t('common:saved'));
-    returnToJournal(edit);
+    setCompletedDay(edit);
   }
 
   async function deleteEntry(): Promise<void> {
     await dispatch(deleteDay(originalDay));
     await draftStorage.closeDraft();
     toast.success(t('delete.done'));
-    returnToJournal(originalValues);
+    setCompletedDay(originalValues);
   }
+
+  // Navigation follows the render in which `hasUnsavedEdits` is false, or the guard would block it.
+  useEffect(() => {
+    if (completedDay) returnToJournal(completedDay);
+  }, [completedDay]);
 
   return {
     ...draftStorage,
-    // Formik compares with `initialValues`, which already contain a restored draft's edits.
-    form: { ...form, dirty: hasEdits },
+    form,
     project,
     originalDay,
     conflictingEntry,
@@ -141,6 +147,7 @@ export function useEntryForm({
     suggestedWorkUnits,
     workUnits,
     payKrw: wageKrw === undefined ? null : calculatePay(workUnits ?? 0, wageKrw),
+    hasUnsavedEdits: hasEdits && completedDay === null,
     deleteEntry,
   };
 }

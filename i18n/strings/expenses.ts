@@ -1,6 +1,6 @@
 const en = {
   title: 'Expenses',
-  hint: 'Totalled separately. Never taken from your pay.',
+  hint: 'Counted separately from your pay.',
   limitHint: 'An entry holds up to {{maxCount}} expenses.',
   add: 'Add expense',
   remove: 'Remove expense {{position}}',

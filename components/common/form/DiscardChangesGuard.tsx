@@ -9,15 +9,22 @@ import { DiscardChangesSheet } from '@/components/common/form/DiscardChangesShee
 interface DiscardChangesGuardProps {
   /** Set before leaving for a reason other than a submit, such as deleting the record. */
   disabled?: boolean;
+  /** Replaces the comparison with the form's initial and submitted values. */
+  hasChanges?: boolean;
   onDiscard?: () => void;
 }
 
 /** Asks before the user leaves a screen whose `useSchemaForm` has unsubmitted edits. */
-export function DiscardChangesGuard({ disabled = false, onDiscard }: DiscardChangesGuardProps) {
+export function DiscardChangesGuard({
+  disabled = false,
+  hasChanges,
+  onDiscard,
+}: DiscardChangesGuardProps) {
   const form = useFormikContext();
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const [isDiscarded, setIsDiscarded] = useState(false);
-  const hasUnsavedChanges = form.dirty && !form.isSubmitting && !isEqual(form.values, form.status);
+  const hasUnsavedChanges =
+    hasChanges ?? (form.dirty && !form.isSubmitting && !isEqual(form.values, form.status));
 
   usePreventRemove(hasUnsavedChanges && !isDiscarded && !disabled, ({ repeat }) => {
     Keyboard.dismiss();

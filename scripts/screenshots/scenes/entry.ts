@@ -21,6 +21,7 @@ async function reopenEntry(page: Page, t: Translate): Promise<void> {
     .getByRole('button', { name: t('journal:pending') })
     .last()
     .click();
+  await page.getByText(t('common:saved'), { exact: true }).waitFor({ state: 'hidden' });
 }
 
 async function scrollToEnd(page: Page, t: Translate): Promise<void> {
