@@ -16,7 +16,7 @@ export default function DocumentScreen() {
   if (document) return <DocumentViewer key={getDocumentFile(document).name} document={document} />;
   return (
     <Screen title={t('notFound.screenTitle')}>
-      <DocumentNotFound />
+      <DocumentNotFound key={id} />
     </Screen>
   );
 }

@@ -59,6 +59,15 @@ async function createLinkCode(page: Page, t: Translate, server: RealServer): Pro
   await page.getByRole('button', { name: t('company:code.share') }).waitFor();
 }
 
+async function scrollToCompany(page: Page, t: Translate): Promise<void> {
+  await clickButton(page, '한빛아파트 2공구');
+  await page.getByRole('tab', { name: t('team:tab'), exact: true }).click();
+  await page
+    .getByText(t('company:linkedSince', { date: '' }).trim())
+    .last()
+    .scrollIntoViewIfNeeded();
+}
+
 export const scenes: Scene[] = [
   { name: 'documents-badge', login: 'worker', path: '/' },
   { name: 'documents-list', login: 'worker', path: '/projects', runSteps: openDocumentsTab },
@@ -74,5 +83,6 @@ export const scenes: Scene[] = [
     runSteps: acknowledgeContract,
   },
   { name: 'company-link', login: 'leader', path: '/', runSteps: openLinkSheet },
+  { name: 'company-card', login: 'worker', path: '/projects', runSteps: scrollToCompany },
   { name: 'company-code', login: 'leader', path: '/', runSteps: createLinkCode },
 ];

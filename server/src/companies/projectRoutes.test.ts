@@ -59,7 +59,7 @@ for (const path of [
   '/sync',
   '/attendances',
   '/journal-entries',
-  '/pay-settings',
+  '/projects',
   '/photos',
   '/photos/:id/file',
   '/tasks',
