@@ -12,6 +12,7 @@ import { TeamTab } from '@/components/team/TeamTab';
 import { TasksTab } from '@/components/tasks/TasksTab';
 import { TbmTab } from '@/components/tbm/TbmTab';
 import { CompanyTasksTab } from '@/components/tasks/CompanyTasksTab';
+import { selectPendingApplicationCount } from '@/store/listings/applicationApi';
 
 interface ProjectTab {
   /** The value of the route's `tab` parameter. */
@@ -33,7 +34,13 @@ export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
   },
   { value: 'tasks', label: 'tasks:tab', isVisible: isCurrentMember, component: TasksTab },
   { value: 'photos', label: 'photos:tab', isVisible: () => true, component: PhotosTab },
-  { value: 'team', label: 'team:tab', isVisible: isCurrentMember, component: TeamTab },
+  {
+    value: 'team',
+    label: 'team:tab',
+    isVisible: isCurrentMember,
+    selectBadgeCount: selectPendingApplicationCount,
+    component: TeamTab,
+  },
   {
     value: 'tbm',
     label: 'tbm:tab',

@@ -13,6 +13,7 @@ import { seedTbmReports } from './seedTbmReports.ts';
 import { seedPhotos } from './seedPhotos.ts';
 import { seedCompany } from './seedCompany.ts';
 import { seedPay } from './seedPay.ts';
+import { seedListings } from './seedListings.ts';
 
 /** One function per feature, run in this order. */
 const FEATURE_SEEDS: FeatureSeed[] = [
@@ -23,6 +24,7 @@ const FEATURE_SEEDS: FeatureSeed[] = [
   seedTbmReports,
   seedPhotos,
   seedCompany,
+  seedListings,
 ];
 
 async function seedUsers(server: ApiServer): Promise<SeedContext['users']> {

@@ -24,6 +24,8 @@ import { registerCompanyDocumentRoutes } from './companies/documentRoutes.ts';
 import { registerExpenseRoutes } from './expenses/routes.ts';
 import { registerPaySettingsRoutes } from './paySettings/routes.ts';
 import { registerPaymentRoutes } from './payments/routes.ts';
+import { registerListingRoutes } from './listings/routes.ts';
+import { registerApplicationRoutes } from './applications/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -54,6 +56,8 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerExpenseRoutes(signedInScope, context);
     registerPaySettingsRoutes(signedInScope, context);
     registerPaymentRoutes(signedInScope, context);
+    registerListingRoutes(signedInScope, context);
+    registerApplicationRoutes(signedInScope, context);
   });
 
   await app.register(async (companyScope: App) => {

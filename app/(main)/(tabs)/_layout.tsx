@@ -14,6 +14,7 @@ export default function TabsLayout() {
       <Tabs.Screen name="index" />
       <Tabs.Screen name="projects" />
       <Tabs.Screen name="career" />
+      <Tabs.Screen name="find-teams" />
     </Tabs>
   );
 }
