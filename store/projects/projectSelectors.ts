@@ -4,6 +4,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit';
 
 import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
+import { selectPaySettings } from '@/store/pay/paySelectors';
 import { selectRecords } from '@/store/sync/syncSelectors';
 import type { RootState } from '@/store/types';
 
@@ -30,9 +31,10 @@ export function selectCurrentProject(state: RootState): Project | undefined {
   return clockedInProject ?? lastProject ?? activeProjects[0];
 }
 
-/** Returns the wage that a new entry of `project` copies. */
-export function selectProjectWage(_state: RootState, project: Project): number {
-  return resolveWage({ defaultWageKrw: project.defaultWageKrw });
+/** Returns the wage that a new entry of `project` copies: the user's own, else the default. */
+export function selectProjectWage(state: RootState, project: Project): number {
+  const memberWageKrw = selectPaySettings(state, project.id).wageKrw;
+  return resolveWage({ memberWageKrw, defaultWageKrw: project.defaultWageKrw });
 }
 
 /** Returns the `initialWageKrw` of a request that can create an entry. */

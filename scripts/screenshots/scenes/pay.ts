@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from '@/test/browser/BrowserDevice';
+
+import type { Scene } from '../scene';
+
+async function clickButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name }).last().click();
+}
+
+async function scrollToText(page: Page, text: string): Promise<void> {
+  await page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+async function openLastMonth(page: Page, t: Translate, projectName: string): Promise<void> {
+  await clickButton(page, projectName);
+  await clickButton(page, t('common:previousMonth'));
+  await scrollToText(page, t('pay:settings.title'));
+}
+
+async function openSettlement(page: Page, t: Translate, projectName: string): Promise<void> {
+  await openLastMonth(page, t, projectName);
+  await clickButton(page, t('pay:settlement'));
+  await page.getByText(t('pay:breakdown')).waitFor();
+}
+
+const TEAM_PROJECT_NAME = '한빛아파트';
+const PROJECT_LIST = { login: 'worker', path: '/projects' } as const;
+
+export const scenes: Scene[] = [
+  {
+    ...PROJECT_LIST,
+    name: 'pay-journal-links',
+    runSteps: (page, t) => openLastMonth(page, t, TEAM_PROJECT_NAME),
+  },
+  {
+    ...PROJECT_LIST,
+    name: 'pay-settlement',
+    runSteps: (page, t) => openSettlement(page, t, TEAM_PROJECT_NAME),
+  },
+  {
+    ...PROJECT_LIST,
+    name: 'pay-no-deductions',
+    runSteps: (page, t) => openSettlement(page, t, '성수동'),
+  },
+  {
+    ...PROJECT_LIST,
+    name: 'pay-paid-offline',
+    isOffline: true,
+    runSteps: async (page, t) => {
+      await openSettlement(page, t, TEAM_PROJECT_NAME);
+      await clickButton(page, t('pay:paidInFull.action'));
+      await scrollToText(page, t('pay:payments.pending'));
+    },
+  },
+  {
+    ...PROJECT_LIST,
+    name: 'pay-payment-form',
+    runSteps: async (page, t) => {
+      await openSettlement(page, t, TEAM_PROJECT_NAME);
+      await clickButton(page, '가불');
+      await page.getByText(t('pay:payments.edit')).waitFor();
+    },
+  },
+  {
+    ...PROJECT_LIST,
+    name: 'pay-settings',
+    runSteps: async (page, t) => {
+      await clickButton(page, TEAM_PROJECT_NAME);
+      await clickButton(page, t('pay:settings.title'));
+      await page.getByText(t('pay:settings.privacy')).waitFor();
+    },
+  },
+  {
+    name: 'pay-outstanding',
+    login: 'worker',
+    path: '/career',
+    runSteps: (page, t) => scrollToText(page, t('pay:outstanding.title')),
+  },
+];
