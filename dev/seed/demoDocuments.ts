@@ -1,20 +1,39 @@
 // The content of the demo company's contract and payslip.
+import type { Deduction } from '@harupum/domain/deductions';
 import type { JournalEntry } from '@harupum/domain/journalEntry';
+import { PAY_SETTINGS_DEFAULTS, type PaySettingsFields } from '@harupum/domain/paySettings';
 import type { Project } from '@harupum/domain/project';
+import { calculateSettlement, type PayEstimate } from '@harupum/domain/settlement';
 import { addMonths } from '@harupum/domain/time';
-import { sumBy } from 'es-toolkit';
 
 import { DEMO_COMPANY } from './demoCompany.ts';
-import type { TablePdf } from './renderTablePdf.ts';
+import type { TablePdf, TableRow, TableSection } from './renderTablePdf.ts';
 import type { TestLogin } from './testLogins.ts';
 
 const ISSUER_LINE = `${DEMO_COMPANY.name} 대표이사`;
+
+const PAYROLL_SETTINGS: PaySettingsFields = {
+  ...PAY_SETTINGS_DEFAULTS,
+  deductionMode: 'dailyWorker',
+  employmentInsurance: true,
+  nationalPension: true,
+  healthInsurance: true,
+};
+
+const DEDUCTION_LABELS: Record<Deduction['type'], string> = {
+  incomeTax: '소득세',
+  localIncomeTax: '지방소득세',
+  nationalPension: '국민연금',
+  healthInsurance: '건강보험료',
+  longTermCare: '장기요양보험료',
+  employmentInsurance: '고용보험료',
+};
 
 function formatWon(amountKrw: number): string {
   return `${amountKrw.toLocaleString('ko-KR')}원`;
 }
 
-function createPartiesSection(project: Project, worker: TestLogin): TablePdf['sections'][number] {
+function createPartiesSection(project: Project, worker: TestLogin): TableSection {
   return {
     heading: '기본 사항',
     rows: [
@@ -52,11 +71,25 @@ export function createContractContent(project: Project, worker: TestLogin): Tabl
   };
 }
 
+function createDeductionsSection({ deductions, netKrw }: PayEstimate): TableSection {
+  const rows = deductions.map(({ type, amountKrw }): TableRow => [
+    DEDUCTION_LABELS[type],
+    formatWon(amountKrw),
+  ]);
+  return { heading: '공제 내역', rows: [...rows, ['실수령액', formatWon(netKrw)]] };
+}
+
 export function createPayslipContent(
   project: Project,
   worker: TestLogin,
   { period, entries }: { period: string; entries: JournalEntry[] },
 ): TablePdf {
+  const settlement = calculateSettlement({
+    period,
+    entries,
+    payments: [],
+    settings: PAYROLL_SETTINGS,
+  });
   return {
     title: `임금명세서 (${period})`,
     sections: [
@@ -65,10 +98,12 @@ export function createPayslipContent(
         heading: '지급 내역',
         rows: [
           ['지급일', `${addMonths(period, 1)}-10`],
-          ['공수', sumBy(entries, ({ workUnits }) => workUnits).toFixed(1)],
-          ['총액(세전)', formatWon(sumBy(entries, ({ payKrw }) => payKrw))],
+          ['근무일수', `${settlement.daysWorked}일`],
+          ['공수', settlement.workUnits.toFixed(1)],
+          ['총액(세전)', formatWon(settlement.grossKrw)],
         ],
       },
+      ...(settlement.estimate ? [createDeductionsSection(settlement.estimate)] : []),
     ],
     closingLines: ['귀하의 노고에 감사드립니다.', ISSUER_LINE],
   };

@@ -3,9 +3,16 @@ import { fileURLToPath } from 'node:url';
 
 import PDFDocument from 'pdfkit';
 
+export type TableRow = [label: string, value: string];
+
+export interface TableSection {
+  heading: string;
+  rows: TableRow[];
+}
+
 export interface TablePdf {
   title: string;
-  sections: { heading: string; rows: [label: string, value: string][] }[];
+  sections: TableSection[];
   closingLines: string[];
 }
 
