@@ -10,15 +10,19 @@ export interface Totals {
   expensesKrw: number;
 }
 
-/** `daysWorked` counts distinct dates with more than 0 units. Expenses never reduce pay. */
+/** Counts the distinct dates with more than 0 units. */
+export function countDaysWorked(entries: Pick<JournalEntry, 'date' | 'workUnits'>[]): number {
+  return new Set(entries.filter((entry) => entry.workUnits > 0).map((entry) => entry.date)).size;
+}
+
+/** Expenses never reduce pay. */
 export function calculateTotals(
   entries: Pick<JournalEntry, 'date' | 'workUnits' | 'payKrw'>[],
   expenses: Pick<Expense, 'amountKrw'>[],
 ): Totals {
-  const workedDates = entries.filter((entry) => entry.workUnits > 0).map((entry) => entry.date);
   return {
     workUnits: sumBy(entries, (entry) => entry.workUnits),
-    daysWorked: new Set(workedDates).size,
+    daysWorked: countDaysWorked(entries),
     payKrw: sumBy(entries, (entry) => entry.payKrw),
     expensesKrw: sumBy(expenses, (expense) => expense.amountKrw),
   };

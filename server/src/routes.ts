@@ -26,6 +26,7 @@ import { registerPaySettingsRoutes } from './paySettings/routes.ts';
 import { registerPaymentRoutes } from './payments/routes.ts';
 import { registerListingRoutes } from './listings/routes.ts';
 import { registerApplicationRoutes } from './applications/routes.ts';
+import { registerTimesheetRoute } from './timesheets/routes.ts';
 
 /** Each `register` call is a scope: its authentication hook applies only to its own routes. */
 export async function registerRoutes(app: App, context: ServerContext): Promise<void> {
@@ -58,6 +59,7 @@ export async function registerRoutes(app: App, context: ServerContext): Promise<
     registerPaymentRoutes(signedInScope, context);
     registerListingRoutes(signedInScope, context);
     registerApplicationRoutes(signedInScope, context);
+    registerTimesheetRoute(signedInScope, context);
   });
 
   await app.register(async (companyScope: App) => {
