@@ -134,9 +134,11 @@ describe('sign-out', () => {
   });
 
   test('warns about unsent photos', async () => {
-    const { dispatch, deviceServices } = await openSettingsOffline();
+    const project = buildProject({ type: 'team' });
+    const backend = await startFakeApi({ projects: [project] });
+    const { dispatch, deviceServices } = await openSettingsOffline({ backend });
     const photoId = await dispatch(importPhoto(deviceServices.disk.createCacheFile(TEST_JPEG)));
-    await dispatch(queueFeedPhoto(photoId, crypto.randomUUID(), { caption: '', isIssue: false }));
+    await dispatch(queueFeedPhoto(photoId, project.id, { caption: '', isIssue: false }));
 
     await pressButton(/Sign out/);
 
