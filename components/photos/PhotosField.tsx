@@ -1,5 +1,6 @@
 import { MAX_PHOTOS_PER_ENTRY } from '@harupum/domain/limits';
 import { noop, without } from 'es-toolkit';
+import { usePreventRemove } from 'expo-router';
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,9 @@ export function PhotosField({ name, onBeforePick, isDraftRestored }: PhotosField
     latestIdsRef.current = [...latestIdsRef.current, photoId];
     setValue(latestIdsRef.current);
   });
+
+  // DiscardChangesGuard does not ask while the form is busy, so Back waits for the import.
+  usePreventRemove(isImporting, noop);
 
   /** The form is busy meanwhile: saving it would omit the photos that are not imported yet. */
   async function addPhotos(uris: string[]): Promise<void> {
