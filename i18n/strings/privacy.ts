@@ -1,7 +1,7 @@
 const en = {
   title: 'Privacy notice',
   summary:
-    'Your team and your company never see your wage, your pay or your coordinates. The app has no ads and no trackers.',
+    'Your team and your company never see the wages, pay or coordinates in your journal. The app has no ads and no trackers.',
   sections: { stored: 'What is stored', visibility: 'Who sees it', deletion: 'How to delete it' },
   items: {
     account: {
