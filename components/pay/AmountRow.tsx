@@ -12,7 +12,8 @@ interface AmountRowProps {
 export function AmountRow({ label, amountKrw, isTotal = false, amountTone }: AmountRowProps) {
   const { formatMoney } = useFormat();
   const variant = isTotal ? 'bodyBold' : 'body';
-  const amountText = formatMoney(amountKrw);
+  // Without the space, the minus sign merges with the stroke of ₩.
+  const amountText = amountKrw < 0 ? `− ${formatMoney(-amountKrw)}` : formatMoney(amountKrw);
 
   return (
     <Row justify="space-between" wrap accessible aria-label={`${label}, ${amountText}`}>

@@ -1,17 +1,14 @@
 import type { Project } from '@harupum/domain/project';
-import { getPeriod } from '@harupum/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { ListRow } from '@/components/common/ListRow';
-import { getBalance, type Balance } from '@/components/pay/getBalance';
 import { openPaySettings, openSettlement } from '@/components/pay/payRoutes';
+import { useBalance, type Balance } from '@/components/pay/useBalance';
 import type { Tone } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useNow';
-import { selectSettlement } from '@/store/pay/paySelectors';
 import { selectProjectWage } from '@/store/projects/projectSelectors';
 
 const STATUS_TONES: Partial<Record<Balance['status'], Tone>> = {
@@ -23,9 +20,8 @@ const STATUS_TONES: Partial<Record<Balance['status'], Tone>> = {
 export function PayLinksCard({ project, period }: { project: Project; period: string }) {
   const { t } = useTranslation('pay');
   const { formatMoney, formatMonth } = useFormat();
-  const settlement = useAppSelector((state) => selectSettlement(state, period, project.id));
   const wageKrw = useAppSelector((state) => selectProjectWage(state, project));
-  const { status, amountKrw } = getBalance(settlement, period < getPeriod(useToday()));
+  const { status, amountKrw } = useBalance(project.id, period);
   const statusLabel = t(`balance.${status}`);
 
   return (

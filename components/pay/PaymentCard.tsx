@@ -18,7 +18,7 @@ export function PaymentCard({ payment, onPress }: { payment: Payment; onPress: (
   return (
     <Card onPress={onPress}>
       <ListRow
-        icon="cash"
+        icon="wallet"
         tone="success"
         title={formatMoney(payment.amountKrw)}
         subtitle={compact([formatDate(payment.paidDate), payment.memo]).join(' · ')}

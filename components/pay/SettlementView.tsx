@@ -13,11 +13,12 @@ import { Section } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SummaryCard } from '@/components/common/SummaryCard';
 import { BreakdownCard } from '@/components/pay/BreakdownCard';
-import { getBalance } from '@/components/pay/getBalance';
 import { PaymentCard } from '@/components/pay/PaymentCard';
 import { PaymentFormSheet } from '@/components/pay/PaymentFormSheet';
 import { openPaySettings } from '@/components/pay/payRoutes';
 import { SettlementFooter } from '@/components/pay/SettlementFooter';
+import { useBalance } from '@/components/pay/useBalance';
+import { WorkStatementCard } from '@/components/reports/WorkStatementCard';
 import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
@@ -38,7 +39,7 @@ export function SettlementView({ project }: { project: Project }) {
   const payments = useAppSelector((state) => selectPayments(state, period, project.id));
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const [openForm, setOpenForm] = useState<{ payment?: Payment } | null>(null);
-  const balance = getBalance(settlement, period < currentPeriod);
+  const balance = useBalance(project.id, period);
 
   return (
     <Screen
@@ -94,6 +95,7 @@ export function SettlementView({ project }: { project: Project }) {
               </Card>
             )}
           </Section>
+          <WorkStatementCard project={project} period={period} />
         </>
       ) : (
         <Skeleton />

@@ -47,6 +47,18 @@ describe('settlement', () => {
     expect(screen.queryByText('Estimated net')).toBeNull();
   });
 
+  test('does not label an untracked month as outstanding', async () => {
+    await openPath(SETTLEMENT_PATH);
+
+    expect(await screen.findByText('Estimated to receive')).toBeOnTheScreen();
+  });
+
+  test('labels a partly paid month as outstanding', async () => {
+    await openPath(SETTLEMENT_PATH, { payments: [ADVANCE] });
+
+    expect(await screen.findByText('Estimated outstanding')).toBeOnTheScreen();
+  });
+
   test('labels payments above the net pay', async () => {
     await openPath(SETTLEMENT_PATH, { payments: [{ ...ADVANCE, amountKrw: 400_000 }] });
 
@@ -99,7 +111,7 @@ describe('payment form', () => {
     await enterText('Amount received', '12000000');
     await pressButton('Save');
 
-    expect(await screen.findByLabelText('Received, -₩12,000,000')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Received, − ₩12,000,000')).toBeOnTheScreen();
   });
 
   test('an amount above the limit gets a message that names the limit', async () => {
@@ -137,8 +149,8 @@ describe('pay settings', () => {
     await pressChip('Daily worker');
     await pressButton('Save');
 
-    expect(await screen.findByLabelText('Income tax, -₩5,670')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Local income tax, -₩560')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Income tax, − ₩5,670')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Local income tax, − ₩560')).toBeOnTheScreen();
     expect(screen.getByLabelText('Estimated net, ₩353,770')).toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ const en = {
   received: 'Received',
   difference: 'Difference',
   balance: {
-    accruing: 'Estimated to receive',
+    expected: 'Estimated to receive',
     outstanding: 'Estimated outstanding',
     paid: 'Received in full',
     overpaid: 'Received above the estimate',
@@ -90,7 +90,7 @@ const ko: typeof en = {
   received: '받은 돈',
   difference: '차액',
   balance: {
-    accruing: '받을 돈(예상)',
+    expected: '받을 돈(예상)',
     outstanding: '미수금(예상)',
     paid: '정산 완료',
     overpaid: '예상보다 더 받은 돈',

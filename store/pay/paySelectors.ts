@@ -91,7 +91,7 @@ export const selectProjectIdsWithPayments = createSelector(
 );
 
 /** The projects for which the user has recorded a payment or set `trackPayments`. */
-const selectTrackedProjects = createSelector(
+export const selectTrackedProjects = createSelector(
   [
     (state: RootState) => selectRecords(state).projects,
     selectSavedSettings,

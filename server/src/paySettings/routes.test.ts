@@ -117,6 +117,7 @@ for (const [owner, reader] of [
 for (const [reader, path] of [
   ['leader', '/projects'],
   ['leader', '/memberships'],
+  ['leader', '/projects/:id/timesheet?period=2026-03'],
   ['company', '/company/projects/:id/members'],
   ['company', '/company/projects/:id/attendances'],
 ]) {
