@@ -1,10 +1,11 @@
+import { applicationStatusSchema } from '@harupum/domain/application';
 import { index, pgEnum, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../account/table.ts';
 import { isoTimestamp } from '../database/columns.ts';
 import { listings } from '../listings/table.ts';
 
-export const applicationStatusEnum = pgEnum('application_status', ['sent', 'accepted', 'declined']);
+export const applicationStatusEnum = pgEnum('application_status', applicationStatusSchema.enum);
 
 export const applications = pgTable(
   'applications',

@@ -1,3 +1,4 @@
+import type { RegionId } from '@harupum/domain/regions';
 import type { TradeId } from '@harupum/domain/trades';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
@@ -12,7 +13,7 @@ export const listings = pgTable(
     id: uuid().primaryKey(),
     ...projectContentColumns,
     trade: text().$type<TradeId>().notNull(),
-    region: text().notNull(),
+    region: text().$type<RegionId>().notNull(),
     payMinKrw: integer().notNull(),
     payMaxKrw: integer().notNull(),
     workDays: integer().array().notNull(),

@@ -1,0 +1,53 @@
+import { DomainError } from '@harupum/domain/errors';
+import {
+  type Listing,
+  listingFieldsSchema,
+  type ListingInput,
+  mergeListingFields,
+} from '@harupum/domain/listing';
+import { eq } from 'drizzle-orm';
+
+import { lockProjectAccess } from '../access/projectAccess.ts';
+import type { Transaction } from '../database/transaction.ts';
+import { createNotFoundError } from '../http/errors.ts';
+import { publishEvent } from '../realtime/publishEvent.ts';
+import { findListing, getListing, listProjectListings } from './queries.ts';
+import { listings } from './table.ts';
+
+const projectKeySchema = listingFieldsSchema.pick({ projectId: true });
+
+export async function saveListing(
+  transaction: Transaction,
+  { id, userId }: { id: string; userId: string },
+  input: ListingInput,
+  now: Date,
+): Promise<Listing> {
+  const { projectId } = projectKeySchema.parse({
+    ...(await findListing(transaction, id)),
+    ...input,
+  });
+  await lockProjectAccess(transaction, { projectId, userId }, 'writeAsTeamLeader');
+
+  const [stored] = await listProjectListings(transaction, [projectId]);
+  if (stored && stored.id !== id) {
+    throw new DomainError(
+      'listing_exists',
+      `Project ${projectId} already has listing ${stored.id}`,
+    );
+  }
+
+  const fields = mergeListingFields(stored, input);
+  const { rowCount } = await transaction
+    .insert(listings)
+    .values({ ...fields, id, createdAt: now.toISOString() })
+    .onConflictDoUpdate({
+      target: listings.id,
+      set: fields,
+      setWhere: eq(listings.projectId, projectId),
+    });
+  // No row is written when `id` belongs to another project's listing.
+  if (rowCount === 0) throw createNotFoundError('Listing', id);
+
+  publishEvent(transaction, { userId }, { type: 'project.updated', projectId, id: projectId });
+  return getListing(transaction, id);
+}
