@@ -11,6 +11,7 @@ import { VerifiedCompanyChip } from '@/components/company/VerifiedCompanyChip';
 import { PROJECT_TABS } from '@/components/projects/projectTabs';
 import { getProjectKind } from '@/components/projects/ProjectTags';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { usePendingApplications } from '@/hooks/usePendingApplications';
 import { ALL_NAMESPACES } from '@/i18n/resources';
 
 interface ProjectDetailProps {
@@ -23,6 +24,8 @@ export function ProjectDetail({ project, tabValue }: ProjectDetailProps) {
   const { t } = useTranslation(ALL_NAMESPACES);
   const tabs = PROJECT_TABS.filter((tab) => tab.isVisible(project));
   const selectedTab = tabs.find((tab) => tab.value === tabValue) ?? PROJECT_TABS[0];
+  // Applications are not synced, so the Team tab's badge needs a query while another tab is open.
+  usePendingApplications(project);
   const badgeCounts = useAppSelector(
     (state) => tabs.map((tab) => tab.selectBadgeCount?.(state, project.id)),
     shallowEqual,

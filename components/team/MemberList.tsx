@@ -3,6 +3,7 @@ import { isActiveProject, isProjectLeader, type Project } from '@harupum/domain/
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApplicantsSection } from '@/components/applications/ApplicantsSection';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { List } from '@/components/common/List';
@@ -38,6 +39,7 @@ export function MemberList({ project }: { project: Project }) {
   const header = (
     <>
       <InactiveProjectBanner project={project} />
+      <ApplicantsSection project={project} />
       {canManage && (
         <>
           {hasTeammates ? (

@@ -1,0 +1,90 @@
+import { MAX_SHORT_TEXT_LENGTH } from '@harupum/domain/limits';
+import type { ListingFilter } from '@harupum/domain/listing';
+import { REGION_LABELS } from '@harupum/domain/regions';
+import { tradeIdSchema, TRADES } from '@harupum/domain/trades';
+import { findTradeIds } from '@harupum/domain/tradeSearch';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/common/Chip';
+import { TextBox } from '@/components/common/form/TextBox';
+import { Row } from '@/components/common/Row';
+import { FilterSheet } from '@/components/listings/FilterSheet';
+import { getRegionOptions, getTradeOptions } from '@/components/listings/listingOptions';
+import { useLanguage } from '@/hooks/useLanguage';
+
+const MAX_NAMED_TRADE_COUNT = 2;
+
+interface ListingFiltersProps {
+  filter: ListingFilter;
+  onChange: (filter: ListingFilter) => void;
+}
+
+export function ListingFilters({ filter, onChange }: ListingFiltersProps) {
+  const { t } = useTranslation('listings');
+  const language = useLanguage();
+  const [openSheet, setOpenSheet] = useState<keyof ListingFilter | null>(null);
+
+  function getTradeChipLabel(): string {
+    const tradeIds = findTradeIds(filter.trade);
+    const tradeCount = tradeIds.length;
+    if (tradeCount === tradeIdSchema.options.length) return t('search.allTrades');
+    if (tradeCount === 0) return t('search.chooseTrade');
+    if (tradeCount > MAX_NAMED_TRADE_COUNT) return t('search.tradeCount', { tradeCount });
+    return tradeIds.map((id) => TRADES[id].labels[language]).join(', ');
+  }
+
+  return (
+    <>
+      <TextBox
+        icon="search"
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        value={filter.trade}
+        onChangeText={(trade) => onChange({ ...filter, trade })}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        returnKeyType="search"
+        clearButtonMode="always"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Row wrap>
+        <Chip
+          role="button"
+          icon="hammer-outline"
+          label={getTradeChipLabel()}
+          selected={filter.trade.trim() !== ''}
+          onPress={() => setOpenSheet('trade')}
+        />
+        <Chip
+          role="button"
+          icon="location-outline"
+          label={filter.region ? REGION_LABELS[filter.region][language] : t('search.allRegions')}
+          selected={filter.region !== ''}
+          onPress={() => setOpenSheet('region')}
+        />
+      </Row>
+      {openSheet === 'trade' && (
+        <FilterSheet
+          title={t('trade')}
+          allLabel={t('search.allTrades')}
+          // The choice fills the search box, so its value is the label.
+          options={getTradeOptions(language).map(({ label }) => ({ value: label, label }))}
+          value={filter.trade}
+          onChange={(trade) => onChange({ ...filter, trade })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'region' && (
+        <FilterSheet
+          title={t('region')}
+          allLabel={t('search.allRegions')}
+          options={getRegionOptions(language)}
+          value={filter.region}
+          onChange={(region) => onChange({ ...filter, region })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}

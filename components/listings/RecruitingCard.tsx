@@ -1,0 +1,41 @@
+import { canRecruit } from '@harupum/domain/listing';
+import type { Project } from '@harupum/domain/project';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useGetProjectListingQuery } from '@/store/listings/listingApi';
+import { formatListingTitle } from '@/utils/formatListing';
+
+/** The leader's way to the listing form, with the listing's state. */
+export function RecruitingCard({ project }: { project: Project }) {
+  const { t } = useTranslation(['listings', 'common']);
+  const language = useLanguage();
+  const isVisible = canRecruit(project);
+  const { currentData: listing, isError } = useGetProjectListingQuery(project.id, {
+    skip: !isVisible,
+  });
+  if (!isVisible) return null;
+
+  function getSubtitle(): string {
+    if (listing === undefined) return t(isError ? 'recruiting.unavailable' : 'common:loading');
+    if (listing === null) return t('recruiting.none');
+    const summary = formatListingTitle(listing, language);
+    return t(listing.open ? 'recruiting.open' : 'recruiting.closed', { summary });
+  }
+
+  return (
+    <Card>
+      <ListRow
+        icon="megaphone-outline"
+        title={t('recruiting.title')}
+        subtitle={getSubtitle()}
+        onPress={() =>
+          router.push({ pathname: '/project/[id]/listing', params: { id: project.id } })
+        }
+      />
+    </Card>
+  );
+}

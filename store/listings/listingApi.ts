@@ -1,0 +1,30 @@
+import type { Listing, ListingFilter } from '@harupum/domain/listing';
+import type { Page } from '@harupum/domain/lists';
+
+import { fetchListing, fetchListings, fetchProjectListing } from '@/services/listingService';
+import { onlineApi, REFETCH_AFTER_SYNC } from '@/store/onlineApi';
+
+export const { useSearchListingsInfiniteQuery, useGetListingQuery, useGetProjectListingQuery } =
+  onlineApi.injectEndpoints({
+    endpoints: (builder) => ({
+      searchListings: builder.infiniteQuery<Page<Listing>, ListingFilter, string | null>({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (page) => page.nextCursor,
+        },
+        query:
+          ({ queryArg, pageParam }) =>
+          (apiClient) =>
+            fetchListings(apiClient, { ...queryArg, cursor: pageParam ?? undefined }),
+        providesTags: REFETCH_AFTER_SYNC,
+      }),
+      getListing: builder.query<Listing, string>({
+        query: (id) => (apiClient) => fetchListing(apiClient, id),
+        providesTags: REFETCH_AFTER_SYNC,
+      }),
+      getProjectListing: builder.query<Listing | null, string>({
+        query: (projectId) => (apiClient) => fetchProjectListing(apiClient, projectId),
+        providesTags: REFETCH_AFTER_SYNC,
+      }),
+    }),
+  });
