@@ -12,6 +12,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
+import { TbmPdfButton } from '@/components/reports/TbmPdfButton';
 import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
 import { ConfirmationChip } from '@/components/tbm/ConfirmationChip';
 import { ConfirmationProgress } from '@/components/tbm/ConfirmationProgress';
@@ -41,6 +42,9 @@ export function TbmReportView({ report, project }: { report: TbmReport; project:
       {...refresh}
       title={t('title')}
       subtitle={project.name}
+      headerAction={
+        report.status === 'submitted' && <TbmPdfButton report={report} project={project} />
+      }
       footer={
         canConfirm && (
           <Button label={t('confirmation.action')} icon="checkmark" onPress={confirmAttendance} />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/common/Section';
 import { CompanyLinkCard } from '@/components/company/CompanyLinkCard';
+import { RecruitingCard } from '@/components/listings/RecruitingCard';
+import { TimesheetCard } from '@/components/timesheet/TimesheetCard';
 
 /** The cards of other features on the Team tab. A member sees only the linked company. */
 export function TeamTools({ project }: { project: Project }) {
@@ -12,6 +14,8 @@ export function TeamTools({ project }: { project: Project }) {
 
   return (
     <Section title={t(isLeader ? 'leaderTools' : 'company')}>
+      <TimesheetCard project={project} />
+      <RecruitingCard project={project} />
       <CompanyLinkCard project={project} />
     </Section>
   );

@@ -1,0 +1,16 @@
+import { createTimesheet, type Timesheet } from '@harupum/domain/timesheet';
+
+import { fetchTimesheetRecords, type TimesheetKey } from '@/services/timesheetService';
+import { onlineApi, REFETCH_AFTER_SYNC } from '@/store/onlineApi';
+
+const timesheetApi = onlineApi.injectEndpoints({
+  endpoints: (builder) => ({
+    timesheet: builder.query<Timesheet, TimesheetKey>({
+      query: (key) => async (apiClient) =>
+        createTimesheet(key.period, await fetchTimesheetRecords(apiClient, key)),
+      providesTags: REFETCH_AFTER_SYNC,
+    }),
+  }),
+});
+
+export const { useTimesheetQuery } = timesheetApi;
