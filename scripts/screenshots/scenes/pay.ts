@@ -4,6 +4,8 @@ import type { Translate } from '@/test/browser/BrowserDevice';
 
 import type { Scene } from '../scene';
 
+const TEAM_PROJECT_NAME = '한빛아파트';
+
 async function clickButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).last().click();
 }
@@ -27,7 +29,12 @@ async function openSettlement(page: Page, t: Translate, projectName: string): Pr
   await page.getByText(t('pay:breakdown')).waitFor();
 }
 
-const TEAM_PROJECT_NAME = '한빛아파트';
+async function openSettings(page: Page, t: Translate): Promise<void> {
+  await clickButton(page, TEAM_PROJECT_NAME);
+  await clickButton(page, t('pay:settings.title'));
+  await page.getByText(t('pay:settings.privacy')).waitFor();
+}
+
 const PROJECT_LIST = { login: 'worker', path: '/projects' } as const;
 
 export const scenes: Scene[] = [
@@ -65,19 +72,20 @@ export const scenes: Scene[] = [
       await page.getByText(t('pay:payments.edit')).waitFor();
     },
   },
+  { ...PROJECT_LIST, name: 'pay-settings', runSteps: openSettings },
   {
     ...PROJECT_LIST,
-    name: 'pay-settings',
+    name: 'pay-settings-deductions',
     runSteps: async (page, t) => {
-      await clickButton(page, TEAM_PROJECT_NAME);
-      await clickButton(page, t('pay:settings.title'));
-      await page.getByText(t('pay:settings.privacy')).waitFor();
+      await openSettings(page, t);
+      await scrollToText(page, t('pay:settings.trackPayments'));
     },
   },
   {
     name: 'pay-outstanding',
     login: 'worker',
-    path: '/career',
-    runSteps: (page, t) => scrollToText(page, t('pay:outstanding.title')),
+    path: '/career?tab=summary',
+    runSteps: (page, t) =>
+      page.getByText(t('pay:outstanding.title')).evaluate((heading) => heading.scrollIntoView()),
   },
 ];
