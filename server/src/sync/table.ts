@@ -26,3 +26,15 @@ export const tombstones = pgTable(
     index('tombstones_sync_index').on(table.userId, table.syncVersion),
   ],
 );
+
+/** The cursors that `GET /sync` has issued. A backup lacks those that were issued after it. */
+export const syncCursors = pgTable(
+  'sync_cursors',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    syncVersion: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.syncVersion] })],
+);
