@@ -43,6 +43,7 @@ export const ERROR_STATUSES = {
   listing_exists: 422,
   already_member: 422,
   application_decided: 422,
+  server_restored: 422,
 
   code_request_limit_reached: 429,
   code_attempt_limit_reached: 429,
