@@ -30,7 +30,10 @@ export function ContactButton({ name, contact }: ContactButtonProps) {
       compact
       icon={isPhone ? 'call' : 'mail'}
       label={formattedContact}
-      accessibilityLabel={t(isPhone ? 'applicants.call' : 'applicants.email', { name })}
+      accessibilityLabel={t(isPhone ? 'applicants.call' : 'applicants.email', {
+        name,
+        contact: formattedContact,
+      })}
       onPress={openContact}
     />
   );

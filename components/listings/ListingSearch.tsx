@@ -1,5 +1,6 @@
 import type { ListingFilter } from '@harupum/domain/listing';
-import { type ReactNode, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { List } from '@/components/common/List';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -18,8 +19,11 @@ export function ListingSearch() {
   const [enteredFilter, setEnteredFilter] = useState(EMPTY_FILTER);
   const filter = useDebouncedValue(enteredFilter, SEARCH_DEBOUNCE_MS);
   const query = useSearchListingsInfiniteQuery(filter);
-  const [refreshListings, isRefreshing] = useAction(async () => query.refetch());
+  const { refetch } = query;
+  const [refreshListings, isRefreshing] = useAction(async () => refetch());
   const listings = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage();

@@ -68,8 +68,8 @@ const en = {
   },
   applicants: {
     title: 'Applicants ({{applicantCount}})',
-    call: 'Call {{name}}',
-    email: 'E-mail {{name}}',
+    call: 'Call {{name}}, {{contact}}',
+    email: 'E-mail {{name}}, {{contact}}',
     contactFailed: "This phone couldn't open {{contact}}.",
     accepted: {
       action: 'Accept',
@@ -176,8 +176,8 @@ const ko: typeof en = {
   },
   applicants: {
     title: '지원자 {{applicantCount}}명',
-    call: '{{name}}님에게 전화',
-    email: '{{name}}님에게 이메일',
+    call: '{{name}}님에게 전화, {{contact}}',
+    email: '{{name}}님에게 이메일, {{contact}}',
     contactFailed: '이 기기에서는 연결할 수 없어요: {{contact}}',
     accepted: {
       action: '수락',

@@ -16,7 +16,8 @@ export const { useSearchListingsInfiniteQuery, useGetListingQuery, useGetProject
           ({ queryArg, pageParam }) =>
           (apiClient) =>
             fetchListings(apiClient, { ...queryArg, cursor: pageParam ?? undefined }),
-        providesTags: REFETCH_AFTER_SYNC,
+        // The tab stays mounted, so a sync retries a failed search but does not reload every page.
+        providesTags: (_result, error) => (error ? REFETCH_AFTER_SYNC : []),
       }),
       getListing: builder.query<Listing, string>({
         query: (id) => (apiClient) => fetchListing(apiClient, id),

@@ -1,14 +1,13 @@
 import type { Application, ApplicationQuery } from '@harupum/domain/application';
-import { idSchema, timestampSchema } from '@harupum/domain/fields';
 import type { Page } from '@harupum/domain/lists';
 import { and, desc, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit';
-import { z } from 'zod';
 
 import { listAccessibleProjects } from '../access/projectAccess.ts';
 import { users } from '../account/table.ts';
+import { matchOlderRows } from '../database/createdAtCursor.ts';
 import type { Queryable } from '../database/database.ts';
-import { createPage, decodeCursor } from '../database/paging.ts';
+import { createPage } from '../database/paging.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { listListingsByIds, listProjectListings } from '../listings/queries.ts';
@@ -17,8 +16,6 @@ import { applications } from './table.ts';
 export const APPLICATION_PAGE_SIZE = 100;
 
 export type ApplicationKey = Pick<Application, 'listingId' | 'applicantId'>;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 const applicantContact: SQL<string | null> =
   sql`case when ${applications.status} = 'sent' then coalesce(${users.phone}, ${users.email}) end`;
@@ -113,12 +110,10 @@ export async function listApplications(
   userId: string,
   query: ApplicationQuery,
 ): Promise<Page<Application>> {
-  const sortKey = decodeCursor(sortKeySchema, query.cursor);
   const filter = and(
     await createVisibilityFilter(database, userId, query),
     query.status && eq(applications.status, query.status),
-    sortKey &&
-      sql`(${applications.createdAt}, ${applications.id}) < (${sortKey[0]}, ${sortKey[1]})`,
+    matchOlderRows(applications, query.cursor),
   );
   const rows = await selectApplications(database, filter, APPLICATION_PAGE_SIZE + 1);
   return createPage(rows, APPLICATION_PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);

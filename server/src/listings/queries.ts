@@ -1,4 +1,3 @@
-import { idSchema, timestampSchema } from '@harupum/domain/fields';
 import type { Listing, ListingQuery } from '@harupum/domain/listing';
 import type { Page } from '@harupum/domain/lists';
 import { findTradeIds } from '@harupum/domain/tradeSearch';
@@ -13,12 +12,12 @@ import {
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { z } from 'zod';
 
 import { users } from '../account/table.ts';
 import { companies } from '../companies/table.ts';
+import { matchOlderRows } from '../database/createdAtCursor.ts';
 import type { Queryable } from '../database/database.ts';
-import { createPage, decodeCursor } from '../database/paging.ts';
+import { createPage } from '../database/paging.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { memberships } from '../memberships/table.ts';
 import { projects } from '../projects/table.ts';
@@ -26,7 +25,6 @@ import { listings } from './table.ts';
 
 export const LISTING_PAGE_SIZE = 20;
 
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 const isOpen = sql<boolean>`(${listings.open} and ${projects.status} = 'active')`;
 
 /** A statement that runs when it is awaited. */
@@ -81,12 +79,11 @@ export function buildSearchStatement(
   database: Queryable,
   { trade, region, cursor }: ListingQuery,
 ): ListingStatement {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
   const filter = and(
     isOpen,
     trade ? inArray(listings.trade, findTradeIds(trade)) : undefined,
     region ? eq(listings.region, region) : undefined,
-    sortKey && sql`(${listings.createdAt}, ${listings.id}) < (${sortKey[0]}, ${sortKey[1]})`,
+    matchOlderRows(listings, cursor),
   );
   return selectListings(database, filter, LISTING_PAGE_SIZE + 1);
 }
