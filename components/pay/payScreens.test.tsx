@@ -68,7 +68,7 @@ describe('settlement', () => {
 
   test('Paid in full settles the month while offline', async () => {
     const { phone } = await openPath(SETTLEMENT_PATH);
-    await phone.setOnline(false);
+    phone.setOnline(false);
 
     await pressButton('Paid in full');
 
@@ -174,7 +174,7 @@ describe('pay settings', () => {
 
   test('saving while offline asks for a connection and keeps the wage', async () => {
     const phone = await openSettings();
-    await phone.setOnline(false);
+    phone.setOnline(false);
 
     await enterText('My daily wage', '250000');
     await pressButton('Save');

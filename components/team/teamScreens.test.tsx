@@ -59,7 +59,7 @@ async function startApiWithInvite() {
 describe('Team tab', () => {
   test('converts a personal project offline', async () => {
     const { phone } = await openTeamTab({ type: 'personal' });
-    await phone.setOnline(false);
+    phone.setOnline(false);
 
     await pressButton('Make it a team project');
     await pressButton('Change to Team');
@@ -88,7 +88,7 @@ describe('Team tab', () => {
 
   test("does not count yesterday's clock-in while offline", async () => {
     const { phone } = await openTeamTab();
-    await phone.setOnline(false);
+    phone.setOnline(false);
 
     phone.timeSource.set('2026-03-10T07:00:00+09:00');
     await phone.runSync();
@@ -103,7 +103,7 @@ describe('Team tab', () => {
     api.account.seed({ attendances: [attendance] });
     await phone.runSync();
 
-    await phone.setOnline(false);
+    phone.setOnline(false);
     await phone.runSync();
 
     const userIds = selectClockedInUserIds(phone.getState(), project.id, '2026-03-09');

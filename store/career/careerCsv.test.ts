@@ -101,7 +101,7 @@ describe('for any set of entries', () => {
   );
   const periodPrefixes = fc.constantFrom('', '2025', '2026', '2026-01');
 
-  function assertProperty(check) {
+  async function assertProperty(check) {
     const property = fc.property(daySets, periodPrefixes, (days, periodPrefix) => {
       const state = buildState({
         projects,
@@ -116,7 +116,7 @@ describe('for any set of entries', () => {
         days.filter(({ date }) => date.startsWith(periodPrefix)),
       );
     });
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   }
 
   const sumGroups = (groups) =>
@@ -128,8 +128,8 @@ describe('for any set of entries', () => {
       sumBy(rows, (row) => Number(row[column])),
     );
 
-  test('the totals by month, the totals by project and both CSV files agree', () => {
-    assertProperty((state, periodPrefix, days) => {
+  test('the totals by month, the totals by project and both CSV files agree', async () => {
+    await assertProperty((state, periodPrefix, days) => {
       const expectedSums = [
         sumBy(days, (day) => day.workUnits),
         sumBy(days, (day) => Math.round(day.workUnits * day.wageKrw)),
@@ -152,8 +152,8 @@ describe('for any set of entries', () => {
     });
   });
 
-  test('days worked is the number of distinct dates with units', () => {
-    assertProperty((state, periodPrefix, days) => {
+  test('days worked is the number of distinct dates with units', async () => {
+    await assertProperty((state, periodPrefix, days) => {
       const workedDates = new Set(days.filter((day) => day.workUnits > 0).map((day) => day.date));
 
       const [totalRow] = readRows(state, { kind: 'summary', periodPrefix });

@@ -60,7 +60,7 @@ describe('selectOutstandingMonths', () => {
 describe('addFullPayment while offline', () => {
   async function createOfflinePhone(records) {
     const { phone } = await createPhone(records);
-    await phone.setOnline(false);
+    phone.setOnline(false);
     return phone;
   }
 
@@ -102,7 +102,7 @@ describe('addFullPayment while offline', () => {
     await phone.dispatch(removePayment(listPayments(phone)[0]));
     await payFebruary(phone);
 
-    await phone.setOnline(true);
+    phone.setOnline(true);
     await phone.runSync();
 
     expect(phone.getState().queue.items).toEqual([]);
@@ -126,7 +126,7 @@ test("savePaymentEdits keeps another phone's edit to a different field", async (
 test("an entry that is logged offline copies the member's own wage", async () => {
   const { phone } = await createPhone();
   await phone.dispatch(savePaySettings(projectId, { wageKrw: 250_000 }));
-  await phone.setOnline(false);
+  phone.setOnline(false);
 
   await phone.dispatch(saveEntry({ projectId, date: '2026-03-09' }, { workUnits: 1.5 }));
 

@@ -63,7 +63,7 @@ async function findTablesContaining(...values) {
 }
 
 async function countStoredFiles() {
-  return (await Array.fromAsync(await context.fileStorage.list())).length;
+  return (await Array.fromAsync(context.fileStorage.list())).length;
 }
 
 async function createOwnRecords(worker) {
