@@ -96,6 +96,22 @@ describe('addFullPayment while offline', () => {
     expect(listPayments(phone)).toHaveLength(1);
   });
 
+  test('syncs one payment when two phones settle the same month', async () => {
+    const { api, phone } = await createPhone();
+    const phones = [phone, await createTestPhone({ backend: api })];
+    for (const offlinePhone of phones) {
+      offlinePhone.setOnline(false);
+      await payFebruary(offlinePhone);
+    }
+
+    for (const offlinePhone of phones) {
+      offlinePhone.setOnline(true);
+      await offlinePhone.runSync();
+    }
+
+    expect(listPayments(phones[1])).toMatchObject([{ amountKrw: 180_000 }]);
+  });
+
   test('syncs one payment when the first was deleted and added again', async () => {
     const phone = await createOfflinePhone();
     await payFebruary(phone);

@@ -17,10 +17,9 @@ export function savePaySettings(
   return runOnlineAction((apiClient) => putPaySettings(apiClient, projectId, input));
 }
 
-export function addPayment(payment: Payment): AppThunk {
-  return enqueueMutations([
-    { type: 'savePayment', payload: { payment, input: omit(payment, ['id']) } },
-  ]);
+export function addPayment(payment: Payment, maxReceivedKrw?: number): AppThunk {
+  const input = { ...omit(payment, ['id']), maxReceivedKrw };
+  return enqueueMutations([{ type: 'savePayment', payload: { payment, input } }]);
 }
 
 /** Adds a payment of the month's outstanding amount. A month without one gets no payment. */
@@ -28,7 +27,10 @@ export function addFullPayment(fields: Omit<Payment, 'amountKrw' | 'memo'>): App
   return async (dispatch, getState) => {
     const settlement = selectSettlement(getState(), fields.period, fields.projectId);
     const amountKrw = getOutstandingKrw(settlement);
-    if (amountKrw > 0) await dispatch(addPayment({ ...fields, amountKrw, memo: '' }));
+    if (amountKrw === 0) return;
+
+    const maxReceivedKrw = settlement.receivedKrw + amountKrw;
+    await dispatch(addPayment({ ...fields, amountKrw, memo: '' }, maxReceivedKrw));
   };
 }
 

@@ -1,4 +1,9 @@
-import { paymentFieldsSchema, type Payment, type PaymentInput } from '@harupum/domain/payment';
+import {
+  limitPayment,
+  paymentFieldsSchema,
+  type Payment,
+  type PaymentInput,
+} from '@harupum/domain/payment';
 
 import { deletePayment, putPayment } from '@/services/paymentService';
 import { findRecord, putRecord, removeRecord } from '@/store/sync/monthRecords';
@@ -16,7 +21,11 @@ export const paymentMutations: MutationHandlers<PaymentPayloads> = {
       const stored = findRecord(records, 'payments', id);
       const fields = paymentFieldsSchema.safeParse({ ...stored, ...input }).data;
       // The fields are incomplete when another phone has deleted the edited payment.
-      if (fields) putRecord(records, 'payments', { ...fields, id });
+      if (!fields) return;
+
+      const storedPayments = Object.values(records.months[fields.period]?.payments ?? {});
+      const payment = limitPayment({ ...fields, id }, input, storedPayments);
+      if (payment) putRecord(records, 'payments', payment);
     },
     sendRequest: (apiClient, { payment, input }) => putPayment(apiClient, payment.id, input),
   },

@@ -1,5 +1,5 @@
 import type { Payment } from '@harupum/domain/payment';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { createNotFoundError } from '../http/errors.ts';
 import type { SyncWrite } from '../sync/syncWrite.ts';
@@ -13,6 +13,16 @@ export async function findOwnPayment(
   const [payment] = await transaction.select().from(payments).where(eq(payments.id, id));
   if (payment && payment.userId !== userId) throw createNotFoundError('Payment', id);
   return payment;
+}
+
+export function listOwnPayments(
+  { transaction, userId }: SyncWrite,
+  period: string,
+): Promise<Payment[]> {
+  return transaction
+    .select()
+    .from(payments)
+    .where(and(eq(payments.userId, userId), eq(payments.period, period)));
 }
 
 export async function upsertPayment(

@@ -7,6 +7,7 @@ import { assertError, assertFieldError } from '../../../test/server/assertions.t
 import { collectChannelMessages } from '../../../test/server/channelMessages.ts';
 import { createLinkedTeam } from '../../../test/server/company.ts';
 import {
+  createTestProject,
   createTestTeam,
   createTestWorker,
   timeSource,
@@ -57,6 +58,55 @@ test('a write to a deleted payment returns 204 and stores nothing', async () => 
   const response = await putPayment(member, project, payment);
 
   assert.equal(response.statusCode, 204);
+  assert.deepEqual((await pullChanges(member)).payments, []);
+});
+
+for (const [fields, expectedAmountsKrw] of [
+  [{ maxReceivedKrw: 3_600_000 }, [3_600_000]],
+  [{ maxReceivedKrw: 4_000_000 }, [3_600_000, 400_000]],
+  [{ maxReceivedKrw: 9_000_000 }, [3_600_000, 3_600_000]],
+  [{ maxReceivedKrw: 3_600_000, period: '2026-01' }, [3_600_000, 3_600_000]],
+]) {
+  test(`a second payment with ${JSON.stringify(fields)} leaves ${expectedAmountsKrw}`, async () => {
+    const { member, project } = await createTeamWithPayment();
+
+    await requireSuccess(putPayment(member, project, fields));
+
+    const { payments } = await pullChanges(member);
+    assert.deepEqual(
+      payments.map(({ amountKrw }) => amountKrw).sort((a, b) => b - a),
+      expectedAmountsKrw,
+    );
+  });
+}
+
+test("maxReceivedKrw ignores a teammate's and another project's payments", async () => {
+  const { member, project } = await createTeamWithPayment('leader');
+  await requireSuccess(putPayment(member, await createTestProject(member)));
+
+  const response = await putPayment(member, project, { maxReceivedKrw: 3_600_000 });
+
+  assert.equal(response.json().amountKrw, 3_600_000);
+});
+
+test('a repeated creation with maxReceivedKrw keeps the payment', async () => {
+  const { user, project } = await createTestWorker();
+  const fields = { id: randomUUID(), maxReceivedKrw: 3_600_000 };
+  const payment = await requireSuccess(putPayment(user, project, fields));
+
+  await putPayment(user, project, fields);
+
+  assert.deepEqual((await pullChanges(user)).payments, [payment]);
+});
+
+test('a payment that maxReceivedKrw has dropped is not stored by a late repeat', async () => {
+  const { member, project, payment } = await createTeamWithPayment();
+  const fields = { id: randomUUID(), maxReceivedKrw: 3_600_000 };
+  await putPayment(member, project, fields);
+  await member.delete(`/payments/${payment.id}`);
+
+  await putPayment(member, project, fields);
+
   assert.deepEqual((await pullChanges(member)).payments, []);
 });
 

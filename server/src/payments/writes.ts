@@ -1,10 +1,15 @@
-import { type Payment, paymentFieldsSchema, type PaymentInput } from '@harupum/domain/payment';
+import {
+  limitPayment,
+  type Payment,
+  paymentFieldsSchema,
+  type PaymentInput,
+} from '@harupum/domain/payment';
 import { findJournalDateViolation } from '@harupum/domain/project';
 
 import { requireProjectAccess } from '../access/projectAccess.ts';
 import { publishJournalUpdate, type SyncWrite } from '../sync/syncWrite.ts';
 import { hasTombstone, insertTombstones } from '../sync/tombstones.ts';
-import { deletePaymentRow, findOwnPayment, upsertPayment } from './queries.ts';
+import { deletePaymentRow, findOwnPayment, listOwnPayments, upsertPayment } from './queries.ts';
 
 /** Pay can arrive after the user has left or the project is archived, but not in the future. */
 function validatePaidDate(paidDate: string, now: Date): void {
@@ -12,7 +17,7 @@ function validatePaidDate(paidDate: string, now: Date): void {
   if (violation) throw violation;
 }
 
-/** Merges `input` into payment `id`. Returns undefined when the user has deleted it. */
+/** Merges `input` into payment `id`. Returns undefined when it is deleted or `limitPayment` drops it. */
 export async function savePayment(
   write: SyncWrite,
   id: string,
@@ -21,10 +26,21 @@ export async function savePayment(
   const stored = await findOwnPayment(write, id);
   if (!stored && (await hasTombstone(write, id))) return undefined;
 
-  const payment = { ...paymentFieldsSchema.parse({ ...stored, ...input }), id };
-  const membershipKey = { userId: write.userId, projectId: payment.projectId };
+  const fields = paymentFieldsSchema.parse({ ...stored, ...input });
+  const membershipKey = { userId: write.userId, projectId: fields.projectId };
   await requireProjectAccess(write.transaction, membershipKey, 'accessOwnRecords');
-  validatePaidDate(payment.paidDate, write.now);
+  validatePaidDate(fields.paidDate, write.now);
+
+  const payment = limitPayment(
+    { ...fields, id },
+    input,
+    await listOwnPayments(write, fields.period),
+  );
+  if (!payment) {
+    // A repeated request must store nothing either, even after the other payments are deleted.
+    await insertTombstones(write, [{ id }]);
+    return undefined;
+  }
 
   await upsertPayment(write, payment);
   publishJournalUpdate(write, payment);

@@ -1,4 +1,9 @@
-import { type Payment, paymentFieldsSchema, paymentInputSchema } from '@harupum/domain/payment';
+import {
+  limitPayment,
+  type Payment,
+  paymentFieldsSchema,
+  paymentInputSchema,
+} from '@harupum/domain/payment';
 
 import type { FakeRoutes } from '../fakeRoute';
 
@@ -8,7 +13,9 @@ export const routes: FakeRoutes = {
     const input = paymentInputSchema.parse(body);
     const payments = account.getTable<Payment>('payments');
     if (payments.isDeleted(id)) return undefined;
-    return payments.put({ ...paymentFieldsSchema.parse({ ...payments.find(id), ...input }), id });
+    const fields = paymentFieldsSchema.parse({ ...payments.find(id), ...input });
+    const payment = limitPayment({ ...fields, id }, input, payments.list());
+    return payment && payments.put(payment);
   },
 
   'DELETE /payments/:id': ({ account, getParam }) => {
