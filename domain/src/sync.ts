@@ -21,5 +21,7 @@ export const syncPageSchema = z.object({
   deletedIds: z.array(z.string()),
   cursor: z.string(),
   hasMore: z.boolean(),
+  /** Set when this database never issued the request's cursor: it was restored from a backup. */
+  isCursorUnknown: z.boolean().optional(),
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;

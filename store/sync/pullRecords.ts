@@ -7,6 +7,7 @@ import type { UserStorage } from '@/store/storage/userStorage';
 import { applySyncPage } from '@/store/sync/applySyncPage';
 import { recordsPulled } from '@/store/sync/confirmedRecordsSlice';
 import { fetchLists } from '@/store/sync/fetchLists';
+import { queueLostWrites } from '@/store/sync/queueLostWrites';
 import { LIST_NAMES, type Lists, type Records } from '@/store/sync/records';
 import type { AppThunk } from '@/store/types';
 import { deleteUnlistedDocumentFiles } from '@/store/documents/documentFiles';
@@ -43,12 +44,17 @@ export function pullRecords(): AppThunk {
     do {
       const { confirmedRecords, sync } = getState();
       page = await fetchSyncPage(dependencies.apiClient, sync.cursor);
-      const records = applySyncPage(applyLists(confirmedRecords, lists), page);
+      const { records, cursor } = page.isCursorUnknown
+        ? await dispatch(queueLostWrites())
+        : {
+            records: applySyncPage(applyLists(confirmedRecords, lists), page),
+            cursor: page.cursor,
+          };
 
       // The cursor is written last: if the app is ended before that, the page is pulled again.
       await writeChangedRecords(storage, confirmedRecords, records);
-      if (page.cursor !== sync.cursor) await storage.cursor.writeValue(page.cursor);
-      dispatch(recordsPulled({ records, cursor: page.cursor }));
+      if (cursor !== sync.cursor) await storage.cursor.writeValue(cursor);
+      dispatch(recordsPulled({ records, cursor }));
     } while (page.hasMore);
   };
 }

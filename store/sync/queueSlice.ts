@@ -36,7 +36,8 @@ export const queueSlice = createSlice({
   initialState,
   reducers: {
     itemEnqueued(state, { payload: item }: PayloadAction<QueueItem>) {
-      state.items.push(item);
+      if (isFailedItem(item)) state.failedItems.push(item);
+      else state.items.push(item);
       state.lastSequence = item.sequence;
     },
     itemSent(state, { payload: sequence }: PayloadAction<number>) {

@@ -6,7 +6,7 @@ import { loadHistory } from '@/store/sync/loadHistory';
 import { pullRecords } from '@/store/sync/pullRecords';
 import { removeQueueItems } from '@/store/sync/removeQueueItems';
 import { replayQueue } from '@/store/sync/replayQueue';
-import { selectIsHistoryLoaded } from '@/store/sync/syncSelectors';
+import { selectIsHistoryLoaded, selectPendingCount } from '@/store/sync/syncSelectors';
 import { syncFailed, syncRequested, syncStarted, syncSucceeded } from '@/store/sync/syncSlice';
 import type { AppThunk } from '@/store/types';
 import { runExclusive } from '@/utils/runExclusive';
@@ -48,6 +48,8 @@ export function runSync(): AppThunk {
         await dispatch(exchangeChanges());
         dispatch(syncSucceeded());
         dispatch(onlineApi.util.invalidateTags([...REFETCH_AFTER_SYNC]));
+        // A pull from a restored server queues the writes that the server has lost.
+        if (selectPendingCount(getState()) > 0) void dispatch(runSync());
       } catch (error) {
         if (!isExpectedError(error)) console.error('runSync failed', error);
         dispatch(syncFailed());

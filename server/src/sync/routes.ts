@@ -2,6 +2,7 @@ import { type SyncPage, syncPageSchema, syncQuerySchema } from '@harupum/domain/
 
 import type { App, ServerContext } from '../context.ts';
 import { runTransaction, type Transaction } from '../database/transaction.ts';
+import { insertCursor, isCursorIssued } from './cursors.ts';
 import { findPageEndVersion, getSyncVersion, listChanges } from './queries.ts';
 
 const NO_CHANGES = {
@@ -15,11 +16,9 @@ const NO_CHANGES = {
 async function readSyncPage(
   snapshot: Transaction,
   userId: string,
-  cursorVersion: number,
+  afterVersion: number,
 ): Promise<SyncPage> {
   const currentVersion = await getSyncVersion(snapshot, userId);
-  // A cursor is ahead of the server after a restore from backup; the phone then starts over.
-  const afterVersion = cursorVersion > currentVersion ? 0 : cursorVersion;
   const lastVersion = await findPageEndVersion(snapshot, {
     userId,
     afterVersion,
@@ -45,11 +44,17 @@ export function registerSyncRoute(app: App, context: ServerContext): void {
       if (cursorVersion === (await getSyncVersion(context.database, userId))) {
         return { ...NO_CHANGES, cursor, hasMore: false };
       }
-      return runTransaction(
+      const isIssued = await isCursorIssued(context.database, {
+        userId,
+        syncVersion: cursorVersion,
+      });
+      const page = await runTransaction(
         context,
         (snapshot) => readSyncPage(snapshot, userId, cursorVersion),
         'snapshot',
       );
+      await insertCursor(context.database, { userId, syncVersion: Number(page.cursor) });
+      return isIssued ? page : { ...page, isCursorUnknown: true };
     },
   );
 }

@@ -16,10 +16,13 @@ export interface SyncWrite {
   now: Date;
 }
 
+// Versions follow the clock, so that a database restored from a backup reuses none.
+const CLOCK_MS = sql`(extract(epoch from clock_timestamp()) * 1000)::bigint`;
+
 const incrementSyncVersionQuery = prepareQuery('increment_sync_version', (database) =>
   database
     .update(users)
-    .set({ syncVersion: sql`${users.syncVersion} + 1` })
+    .set({ syncVersion: sql`greatest(${users.syncVersion} + 1, ${CLOCK_MS})` })
     .where(eq(users.id, sql.placeholder('userId')))
     .returning({ syncVersion: users.syncVersion }),
 );

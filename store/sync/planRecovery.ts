@@ -1,0 +1,144 @@
+// Compares a phone's records with those of a server that was restored from a backup.
+import { getAttendanceState, mergeAttendance } from '@harupum/domain/attendance';
+import { projectFieldsSchema } from '@harupum/domain/project';
+import { isEqual, omit, pick, sortBy } from 'es-toolkit';
+
+import { getManualWorkUnits } from '@/store/journal/dayEdit';
+import { getAttendanceDayKey } from '@/store/journal/dayRecords';
+import type { Mutation } from '@/store/sync/mutations';
+import type { Records, ReplicatedRecords, ReplicatedResource } from '@/store/sync/records';
+
+export interface RecoveryInput {
+  userId: string;
+  localRecords: Records;
+  serverRecords: Records;
+  /** The records that the server has written after the phone's cursor. */
+  updatedIds: Set<string>;
+  /** The records that the server has deleted after the phone's cursor. */
+  deletedIds: Set<string>;
+}
+
+export interface RecoveryItem {
+  mutations: Mutation[];
+  /** True when the mutations delete a record or overwrite a later write, so the user decides. */
+  needsReview: boolean;
+}
+
+interface RecordWriter<Item> {
+  /** Returns no mutation when `stored` already contains `local`. */
+  createSaves(local: Item, stored: Item | undefined): Mutation[];
+  createDeletion(stored: Item): Mutation;
+}
+
+const WRITERS: { [Resource in ReplicatedResource]: RecordWriter<ReplicatedRecords[Resource]> } = {
+  attendances: {
+    createSaves(local, stored) {
+      if (stored && isEqual(mergeAttendance(stored, local), getAttendanceState(stored))) return [];
+      return [
+        { type: 'saveAttendance', payload: { id: local.id, input: getAttendanceState(local) } },
+      ];
+    },
+    createDeletion: (stored) => ({
+      type: 'deleteAttendance',
+      payload: { id: stored.id, dayKey: getAttendanceDayKey(stored) },
+    }),
+  },
+  expenses: {
+    createSaves(local, stored) {
+      if (isEqual(local, stored)) return [];
+      const dayKey = pick(local, ['projectId', 'date']);
+      const input = omit(local, ['id', 'entryId']);
+      return [{ type: 'saveExpense', payload: { id: local.id, dayKey, input } }];
+    },
+    createDeletion: ({ id, projectId, date }) => ({
+      type: 'deleteExpense',
+      payload: { id, dayKey: { projectId, date } },
+    }),
+  },
+  journalEntries: {
+    createSaves(local, stored) {
+      const { id, projectId, date, wageKrw, notes } = local;
+      const workUnits = getManualWorkUnits(local);
+      const hasSameUnits = workUnits === getManualWorkUnits(stored);
+      if (hasSameUnits && stored?.wageKrw === wageKrw && stored.notes === notes) return [];
+
+      const input = { projectId, date, wageKrw, notes, workUnits: workUnits ?? undefined };
+      const save: Mutation = { type: 'saveEntry', payload: { id, input } };
+      // Only a deletion returns manual units to suggested ones.
+      const needsReset = workUnits === null && !hasSameUnits;
+      return needsReset ? [this.createDeletion(local), save] : [save];
+    },
+    createDeletion: ({ id, projectId, date }) => ({
+      type: 'deleteEntry',
+      payload: { id, dayKey: { projectId, date } },
+    }),
+  },
+  payments: {
+    createSaves(payment, stored) {
+      if (isEqual(payment, stored)) return [];
+      return [{ type: 'savePayment', payload: { payment, input: omit(payment, ['id']) } }];
+    },
+    createDeletion: (payment) => ({ type: 'deletePayment', payload: { payment } }),
+  },
+};
+
+function indexRecords<Resource extends ReplicatedResource>(
+  records: Records,
+  resource: Resource,
+): Map<string, ReplicatedRecords[Resource]> {
+  return new Map(
+    Object.values(records.months).flatMap((month) =>
+      Object.entries<ReplicatedRecords[Resource]>(month[resource]),
+    ),
+  );
+}
+
+function planResource<Resource extends ReplicatedResource>(
+  resource: Resource,
+  { localRecords, serverRecords, updatedIds, deletedIds }: RecoveryInput,
+): RecoveryItem[] {
+  const writer = WRITERS[resource];
+  const localById = indexRecords(localRecords, resource);
+  const storedById = indexRecords(serverRecords, resource);
+  const saves = [...localById]
+    .filter(([id]) => !deletedIds.has(id))
+    .map(([id, local]) => ({
+      mutations: writer.createSaves(local, storedById.get(id)),
+      needsReview: updatedIds.has(id),
+    }))
+    .filter(({ mutations }) => mutations.length > 0);
+  const deletions = [...storedById]
+    .filter(([id]) => !localById.has(id) && !updatedIds.has(id))
+    .map(([, stored]) => ({ mutations: [writer.createDeletion(stored)], needsReview: true }));
+  return [...saves, ...deletions];
+}
+
+function planProjects({ userId, localRecords, serverRecords }: RecoveryInput): RecoveryItem[] {
+  const storedIds = new Set(serverRecords.projects.map(({ id }) => id));
+  return localRecords.projects
+    .filter(({ id, ownerId }) => ownerId === userId && !storedIds.has(id))
+    .map((project) => {
+      const payload = { id: project.id, input: projectFieldsSchema.parse(project) };
+      return { mutations: [{ type: 'saveProject', payload }], needsReview: false };
+    });
+}
+
+function opensAttendance({ mutations }: RecoveryItem): boolean {
+  return mutations.some(
+    ({ type, payload }) => type === 'saveAttendance' && payload.input.clockOutAt === null,
+  );
+}
+
+/** Returns the writes that the server has lost, in the order in which to send them. */
+export function planRecovery(input: RecoveryInput): RecoveryItem[] {
+  const items = [
+    ...planProjects(input),
+    ...planResource('attendances', input),
+    ...planResource('expenses', input),
+    // Attendance and expense writes create entries with default fields, which these correct.
+    ...planResource('journalEntries', input),
+    ...planResource('payments', input),
+  ];
+  // The server accepts an open attendance only after the one in the backup is closed.
+  return sortBy(items, [(item) => Number(opensAttendance(item))]);
+}
