@@ -37,7 +37,7 @@ function createProject(displayName, preset, testMatch) {
       '/node_modules/',
       '<rootDir>/(benchmarks|domain|scripts|server)/',
       '<rootDir>/dev/(?!preview/)',
-      '<rootDir>/test/(browser|server)/',
+      '<rootDir>/test/(browser|model|server)/',
     ],
     modulePathIgnorePatterns: ['<rootDir>/(\\.cache|data|dist)/'],
     resolver: 'react-native-reanimated/jest/resolver',
