@@ -25,6 +25,14 @@ function getDrizzleInstance(client: PoolClient): Queryable {
   return instance;
 }
 
+/** Destroys a connection that cannot roll back, so that the pool never reuses it. */
+function rollBackAndRelease(client: PoolClient): Promise<void> {
+  return client.query('rollback').then(
+    () => client.release(),
+    (error: Error) => client.release(error),
+  );
+}
+
 /**
  * Commits when `operation` resolves and rolls back when it rejects. `operation` must query only
  * through its argument: waiting for a second connection can exhaust the pool.
@@ -46,11 +54,10 @@ export async function runTransaction<Result>(
     result = await operation(transaction);
     await client.query('commit');
   } catch (error) {
-    await client.query('rollback');
+    await rollBackAndRelease(client);
     throw error;
-  } finally {
-    client.release();
   }
+  client.release();
 
   for (const callback of callbacks) {
     try {

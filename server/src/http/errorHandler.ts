@@ -7,6 +7,8 @@ import {
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
+import { isConnectionError } from '../database/isConnectionError.ts';
+
 type KnownErrorBody = ErrorBody & { code: ErrorCode };
 type FieldError = [fieldPath: string, message: string];
 
@@ -46,6 +48,9 @@ function describeError(error: FastifyError | ZodError, request: FastifyRequest):
   const { statusCode = 500, message } = error;
   if (statusCode === 413) return { code: 'body_too_large', message };
   if (statusCode < 500) return { code: 'validation_failed', message };
+  if (isConnectionError(error)) {
+    return { code: 'service_unavailable', message: 'The database is unreachable' };
+  }
   return { code: 'internal_error', message: 'The server failed to process the request' };
 }
 
@@ -58,6 +63,9 @@ export function handleError(
   const body = describeError(error, request);
   if (body.code === 'internal_error') {
     request.log.error({ req: request, err: error }, 'Request failed');
+  }
+  if (body.code === 'service_unavailable') {
+    request.log.warn({ req: request, err: error }, 'Database unreachable');
   }
   if (body.code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
   reply.code(ERROR_STATUSES[body.code]).send(body);

@@ -6,6 +6,7 @@ import type { Photo, PhotoInput } from '@harupum/domain/photo';
 
 import { lockProjectAccess, requireJournalAccess } from '../access/projectAccess.ts';
 import type { ServerContext } from '../context.ts';
+import { isConnectionError } from '../database/isConnectionError.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { findOwnEntry, upsertEntry } from '../journalEntries/queries.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
@@ -76,19 +77,23 @@ export async function addPhoto(
   const { full, thumbnail } = await encodePhoto(filePath);
   const photo = { ...input, fileKey: randomUUID(), thumbnailFileKey: randomUUID() };
 
-  let stored: StoredPhoto | undefined;
+  async function deleteFiles(): Promise<void> {
+    await fileStorage.delete(photo.fileKey);
+    await fileStorage.delete(photo.thumbnailFileKey);
+  }
+
   try {
     // The files come first, so that no committed row lacks them.
     await fileStorage.write(photo.fileKey, full);
     await fileStorage.write(photo.thumbnailFileKey, thumbnail);
-    stored = await runSyncWrite(context, userId, (write) =>
+    const stored = await runSyncWrite(context, userId, (write) =>
       findOrInsertPhoto(context, write, photo),
     );
+    if (stored?.fileKey !== photo.fileKey) await deleteFiles();
     return stored;
-  } finally {
-    if (stored?.fileKey !== photo.fileKey) {
-      await fileStorage.delete(photo.fileKey);
-      await fileStorage.delete(photo.thumbnailFileKey);
-    }
+  } catch (error) {
+    // After a lost connection the row may be committed, so the clean-up job decides.
+    if (!isConnectionError(error)) await deleteFiles();
+    throw error;
   }
 }
