@@ -15,7 +15,5 @@ export function putDocumentReceipt(
   return apiClient.request(documentSchema, {
     method: 'PUT',
     url: `/documents/${id}/${receipt}`,
-    // Without `data`, axios can send a form content type, which the server rejects.
-    data: {},
   });
 }

@@ -56,11 +56,18 @@ for (const [description, id] of [
   });
 }
 
-test('a route without a body accepts a JSON content type', async () => {
-  const client = await createRawClient();
+for (const contentType of [
+  'application/json',
+  'application/x-www-form-urlencoded',
+  'multipart/form-data',
+  'text/plain',
+]) {
+  test(`a route without a body accepts an empty ${contentType} body`, async () => {
+    const client = await createRawClient(contentType);
 
-  assert.equal((await client.delete('/auth/token')).statusCode, 204);
-});
+    assert.equal((await client.delete('/auth/token')).statusCode, 204);
+  });
+}
 
 test('a JSON body over 256 KB gets 413 with the limit', async () => {
   const user = await createTestUser();
@@ -84,6 +91,16 @@ test('an unexpected error gets 500 without its cause', async (t) => {
 
   assertError(response, 500, 'internal_error');
   assert.doesNotMatch(response.body, /secret|select/);
+});
+
+test('a lost database connection gets 503', async (t) => {
+  const user = await createTestUser();
+  const error = await database.$client
+    .query('select pg_terminate_backend(pg_backend_pid())')
+    .catch((cause) => cause);
+  t.mock.method(database.$client, 'query', () => Promise.reject(error));
+
+  assertError(await user.get('/account'), 503, 'service_unavailable');
 });
 
 test('responses forbid caching and content sniffing', async () => {

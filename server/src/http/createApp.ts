@@ -3,7 +3,7 @@ import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import { MAX_JSON_BODY_BYTES, MAX_PDF_BYTES } from '@harupum/domain/limits';
 import { MS_PER_MINUTE } from '@harupum/domain/time';
-import { fastify, type FastifyBaseLogger, LogController } from 'fastify';
+import { errorCodes, fastify, type FastifyBaseLogger, LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { App, ServerDependencies } from '../context.ts';
@@ -17,13 +17,16 @@ const REQUEST_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 // `fileSize` is the largest of any route; a route with a lower limit passes its own.
 const MULTIPART_LIMITS = { files: 1, fileSize: MAX_PDF_BYTES, fields: 20, fieldSize: 4096 };
 
-/** Many HTTP clients send `Content-Type: application/json` also on a request without a body. */
-function allowEmptyJsonBody(app: App): void {
+/** Many HTTP clients send a default `Content-Type` also on a request without a body. */
+function allowEmptyBody(app: App): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(body.length === 0 ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
   );
 }
 
@@ -48,7 +51,7 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  allowEmptyJsonBody(app);
+  allowEmptyBody(app);
   app.addHook('onRequest', async (_request, reply) => {
     // A phone's HTTP cache would keep the user's records after sign-out.
     reply.header('cache-control', 'no-store');
@@ -61,6 +64,7 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
   await app.register(fastifyHelmet);
   await app.register(fastifyAccepts);
   await app.register(fastifyMultipart, { limits: MULTIPART_LIMITS });
+  app.decorate('uploadDirectory', dependencies.fileStorage.temporaryDirectory);
   await registerOpenApi(app, dependencies.publicUrl);
   return app;
 }

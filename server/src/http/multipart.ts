@@ -5,6 +5,13 @@ import { mapValues } from 'es-toolkit';
 import type { FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Holds uploads in progress. The clean-up job deletes those of a killed process. */
+    uploadDirectory: string;
+  }
+}
+
 const BYTES_PER_MB = 1024 * 1024;
 
 /** A multipart body: text fields, and one file in the field `file`, in any order. */
@@ -21,7 +28,10 @@ async function saveParts(
   { maxFileBytes, tooLargeErrorCode }: MultipartForm<z.ZodObject>,
 ): ReturnType<FastifyRequest['saveRequestFiles']> {
   try {
-    return await request.saveRequestFiles({ limits: { fileSize: maxFileBytes } });
+    return await request.saveRequestFiles({
+      tmpdir: request.server.uploadDirectory,
+      limits: { fileSize: maxFileBytes },
+    });
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       const message = `file must be at most ${maxFileBytes / BYTES_PER_MB} MB`;
