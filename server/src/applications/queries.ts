@@ -5,9 +5,13 @@ import { keyBy, uniq } from 'es-toolkit';
 
 import { listAccessibleProjects } from '../access/projectAccess.ts';
 import { users } from '../account/table.ts';
-import { matchOlderRows } from '../database/createdAtCursor.ts';
 import type { Queryable } from '../database/database.ts';
-import { createPage } from '../database/paging.ts';
+import {
+  createPage,
+  decodeCursor,
+  matchOlderRows,
+  timestampSortKeySchema,
+} from '../database/paging.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { listListingsByIds, listProjectListings } from '../listings/queries.ts';
@@ -113,7 +117,11 @@ export async function listApplications(
   const filter = and(
     await createVisibilityFilter(database, userId, query),
     query.status && eq(applications.status, query.status),
-    matchOlderRows(applications, query.cursor),
+    matchOlderRows(
+      applications.createdAt,
+      applications.id,
+      decodeCursor(timestampSortKeySchema, query.cursor),
+    ),
   );
   const rows = await selectApplications(database, filter, APPLICATION_PAGE_SIZE + 1);
   return createPage(rows, APPLICATION_PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);

@@ -7,17 +7,18 @@ import {
   maskEmailAddress,
   maskPhoneNumber,
 } from '@harupum/domain/company';
-import { dateSchema, idSchema } from '@harupum/domain/fields';
+import { idSchema } from '@harupum/domain/fields';
 import type { Page } from '@harupum/domain/lists';
 import { getWorkDate } from '@harupum/domain/time';
-import { and, eq, getTableColumns, gt, gte, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { LinkedProject } from '../access/companyAccess.ts';
 import { users } from '../account/table.ts';
 import { attendances } from '../attendances/table.ts';
 import type { Queryable } from '../database/database.ts';
-import { createPage, decodeCursor } from '../database/paging.ts';
+import { matchDateRange } from '../database/dateRange.ts';
+import { createPage, dateSortKeySchema, decodeCursor } from '../database/paging.ts';
 import { journalEntries } from '../journalEntries/table.ts';
 import { memberships } from '../memberships/table.ts';
 import { projects } from '../projects/table.ts';
@@ -25,7 +26,6 @@ import { projects } from '../projects/table.ts';
 export const COMPANY_PAGE_SIZE = 200;
 
 const idSortKeySchema = z.tuple([idSchema]);
-const dateSortKeySchema = z.tuple([dateSchema, idSchema]);
 
 export async function listCompanyProjects(
   database: Queryable,
@@ -93,8 +93,7 @@ export async function listCompanyAttendances(
       and(
         eq(attendances.projectId, project.id),
         gte(attendances.workDate, getWorkDate(project.linkedAt)),
-        from ? gte(attendances.workDate, from) : undefined,
-        to ? lte(attendances.workDate, to) : undefined,
+        matchDateRange(attendances.workDate, { from, to }),
         after && sql`(${attendances.workDate}, ${attendances.id}) > ${after}`,
       ),
     )

@@ -1,7 +1,12 @@
 // Keyset paging: a cursor encodes the sort key of the previous page's last item.
 import { DomainError } from '@harupum/domain/errors';
+import { dateSchema, idSchema, timestampSchema } from '@harupum/domain/fields';
 import type { Page } from '@harupum/domain/lists';
-import type { z } from 'zod';
+import { type Column, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+export const dateSortKeySchema = z.tuple([dateSchema, idSchema]);
+export const timestampSortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 /** Returns the sort key in `cursor`, or undefined for the first page. */
 export function decodeCursor<SortKey>(
@@ -14,6 +19,15 @@ export function decodeCursor<SortKey>(
   } catch {
     throw new DomainError('validation_failed', 'cursor must be a nextCursor value of this list');
   }
+}
+
+/** Matches the rows that follow `sortKey` in descending order of `sortColumn` and `idColumn`. */
+export function matchOlderRows(
+  sortColumn: Column,
+  idColumn: Column,
+  sortKey: [string, string] | undefined,
+): SQL | undefined {
+  return sortKey && sql`(${sortColumn}, ${idColumn}) < ${sortKey}`;
 }
 
 /** Builds a page from `rows`, which must be queried with a limit of `pageSize + 1`. */

@@ -1,20 +1,16 @@
 import type { CompanyListQuery } from '@harupum/domain/company';
 import type { CompanyDocument } from '@harupum/domain/document';
-import { idSchema, timestampSchema } from '@harupum/domain/fields';
 import type { Page } from '@harupum/domain/lists';
 import { addDays, createTimestamp } from '@harupum/domain/time';
 import { and, eq, getTableColumns, gte, inArray, lt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 
 import type { Queryable } from '../database/database.ts';
-import { createPage, decodeCursor } from '../database/paging.ts';
+import { createPage, decodeCursor, timestampSortKeySchema } from '../database/paging.ts';
 import { documents } from './table.ts';
 
 export type StoredDocument = CompanyDocument & { fileKey: string };
 
 export const DOCUMENT_PAGE_SIZE = 200;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export const documentColumns = {
   ...getTableColumns(documents),
@@ -43,7 +39,7 @@ export async function listDocuments(
   database: Queryable,
   { projectIds, recipientId, from, to, cursor }: DocumentFilter,
 ): Promise<Page<CompanyDocument>> {
-  const after = decodeCursor(sortKeySchema, cursor);
+  const after = decodeCursor(timestampSortKeySchema, cursor);
   const rows = await database
     .select(documentColumns)
     .from(documents)

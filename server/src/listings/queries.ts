@@ -15,9 +15,13 @@ import {
 
 import { users } from '../account/table.ts';
 import { companies } from '../companies/table.ts';
-import { matchOlderRows } from '../database/createdAtCursor.ts';
 import type { Queryable } from '../database/database.ts';
-import { createPage } from '../database/paging.ts';
+import {
+  createPage,
+  decodeCursor,
+  matchOlderRows,
+  timestampSortKeySchema,
+} from '../database/paging.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { memberships } from '../memberships/table.ts';
 import { projects } from '../projects/table.ts';
@@ -83,7 +87,7 @@ export function buildSearchStatement(
     isOpen,
     trade ? inArray(listings.trade, findTradeIds(trade)) : undefined,
     region ? eq(listings.region, region) : undefined,
-    matchOlderRows(listings, cursor),
+    matchOlderRows(listings.createdAt, listings.id, decodeCursor(timestampSortKeySchema, cursor)),
   );
   return selectListings(database, filter, LISTING_PAGE_SIZE + 1);
 }

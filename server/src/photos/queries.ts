@@ -1,17 +1,18 @@
-import { idSchema, timestampSchema } from '@harupum/domain/fields';
 import type { Page } from '@harupum/domain/lists';
 import { getPhotoFilePath, type Photo, type PhotoFeedQuery } from '@harupum/domain/photo';
-import { and, desc, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, desc, eq, getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
 
 import { users } from '../account/table.ts';
 import type { Queryable } from '../database/database.ts';
-import { createPage, decodeCursor } from '../database/paging.ts';
+import {
+  createPage,
+  decodeCursor,
+  matchOlderRows,
+  timestampSortKeySchema,
+} from '../database/paging.ts';
 import { photos } from './table.ts';
 
 export const FEED_PAGE_SIZE = 20;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export type StoredPhoto = Photo & typeof photos.$inferSelect;
 
@@ -44,12 +45,11 @@ export async function listFeedPhotos(
   projectIds: string[],
   { cursor, isIssue }: PhotoFeedQuery,
 ): Promise<Page<Photo>> {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
   const filter = and(
     inArray(photos.projectId, projectIds),
     isNull(photos.entryId),
     isIssue === undefined ? undefined : eq(photos.isIssue, isIssue),
-    sortKey && sql`(${photos.takenAt}, ${photos.id}) < (${sortKey[0]}, ${sortKey[1]})`,
+    matchOlderRows(photos.takenAt, photos.id, decodeCursor(timestampSortKeySchema, cursor)),
   );
   const rows = await selectPhotos(database, filter, FEED_PAGE_SIZE + 1);
   return createPage(rows, FEED_PAGE_SIZE, ({ takenAt, id }) => [takenAt, id]);

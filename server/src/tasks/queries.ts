@@ -5,8 +5,8 @@ import { createTimestamp } from '@harupum/domain/time';
 import { and, desc, eq, gte, inArray, isNull, lt, or } from 'drizzle-orm';
 
 import type { Queryable } from '../database/database.ts';
-import { createNewestFirstFilter } from '../database/newestFirst.ts';
-import { createPage } from '../database/paging.ts';
+import { matchDateRange } from '../database/dateRange.ts';
+import { createPage, dateSortKeySchema, decodeCursor, matchOlderRows } from '../database/paging.ts';
 import type { Transaction } from '../database/transaction.ts';
 import type { ServerContext } from '../context.ts';
 import { createNotFoundError } from '../http/errors.ts';
@@ -40,7 +40,8 @@ export async function listTasks(
         ),
         query.source && eq(tasks.source, query.source),
         query.scope && scopeFilters[query.scope],
-        createNewestFirstFilter(tasks.dueDate, tasks.id, query),
+        matchDateRange(tasks.dueDate, query),
+        matchOlderRows(tasks.dueDate, tasks.id, decodeCursor(dateSortKeySchema, query.cursor)),
       ),
     )
     .orderBy(desc(tasks.dueDate), desc(tasks.id))

@@ -20,8 +20,8 @@ import { groupBy, omit } from 'es-toolkit';
 import { users } from '../account/table.ts';
 import type { ServerContext } from '../context.ts';
 import type { Queryable } from '../database/database.ts';
-import { createNewestFirstFilter } from '../database/newestFirst.ts';
-import { createPage } from '../database/paging.ts';
+import { matchDateRange } from '../database/dateRange.ts';
+import { createPage, dateSortKeySchema, decodeCursor, matchOlderRows } from '../database/paging.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { tbmAttendees, tbmReports } from './table.ts';
@@ -76,7 +76,8 @@ export async function listTbmReports(
     inArray(tbmReports.projectId, projectIds),
     query.status && eq(tbmReports.status, query.status),
     query.scope && scopeFilters[query.scope],
-    createNewestFirstFilter(tbmReports.date, tbmReports.id, query),
+    matchDateRange(tbmReports.date, query),
+    matchOlderRows(tbmReports.date, tbmReports.id, decodeCursor(dateSortKeySchema, query.cursor)),
   );
   const reports = await selectReports(database, filter, TBM_PAGE_SIZE + 1);
   return createPage(reports, TBM_PAGE_SIZE, ({ date, id }) => [date, id]);
