@@ -29,7 +29,7 @@ export function ListingCard({ listing, caption }: ListingCardProps) {
       <ListRow
         icon="hammer"
         title={formatListingTitle(listing, language)}
-        subtitle={`${teamName} · ${caption ?? formatDate(getWorkDate(listing.createdAt))}`}
+        subtitle={`${teamName} · ${caption ?? formatDate(getWorkDate(listing.publishedAt))}`}
         trailing={<Icon name="chevron-forward" />}
       />
       <ListingChips listing={listing} />

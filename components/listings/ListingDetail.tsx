@@ -47,7 +47,7 @@ export function ListingDetail({ listingId }: { listingId: string }) {
   return (
     <Screen
       title={TRADES[listing.trade].labels[language]}
-      subtitle={t('detail.postedOn', { date: formatDate(getWorkDate(listing.createdAt)) })}
+      subtitle={t('detail.postedOn', { date: formatDate(getWorkDate(listing.publishedAt)) })}
       footer={<ListingFooter listing={listing} />}
       onRefresh={refreshListing}
       isRefreshing={isRefreshing}

@@ -22,7 +22,8 @@ export const listingSchema = z.object({
   description: z.string(),
   /** False also while the project is archived. */
   open: z.boolean(),
-  createdAt: z.string(),
+  /** The time of creation, or of the latest reopening. */
+  publishedAt: z.string(),
   leaderName: z.string(),
   memberCount: z.number(),
   /** Null unless the project is linked to a verified company. */

@@ -153,7 +153,7 @@ CREATE TABLE "listings" (
 	"work_days" integer[] NOT NULL,
 	"description" text NOT NULL,
 	"open" boolean NOT NULL,
-	"created_at" timestamp(3) with time zone NOT NULL,
+	"published_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "listings_project_unique" UNIQUE("project_id"),
 	CONSTRAINT "listings_pay_min_check" CHECK ("listings"."pay_min_krw" between 0 and 10000000),
 	CONSTRAINT "listings_pay_max_check" CHECK ("listings"."pay_max_krw" between 0 and 10000000),
@@ -250,6 +250,13 @@ CREATE TABLE "rate_limit_attempts" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "sync_cursors" (
 	"user_id" uuid NOT NULL,
 	"sync_version" bigint NOT NULL,
@@ -321,6 +328,7 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_entry_id_journal_entries_id_fk" FORE
 ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_token_id_sign_in_tokens_id_fk" FOREIGN KEY ("token_id") REFERENCES "public"."sign_in_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_cursors" ADD CONSTRAINT "sync_cursors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -343,10 +351,10 @@ CREATE INDEX "invites_creator_index" ON "invites" USING btree ("created_by");-->
 CREATE INDEX "journal_entries_project_date_index" ON "journal_entries" USING btree ("project_id","date");--> statement-breakpoint
 CREATE INDEX "journal_entries_sync_index" ON "journal_entries" USING btree ("user_id","sync_version");--> statement-breakpoint
 CREATE INDEX "link_codes_project_index" ON "link_codes" USING btree ("project_id");--> statement-breakpoint
-CREATE INDEX "listings_open_index" ON "listings" USING btree ("created_at","id") WHERE "listings"."open";--> statement-breakpoint
-CREATE INDEX "listings_trade_index" ON "listings" USING btree ("trade","created_at","id") WHERE "listings"."open";--> statement-breakpoint
-CREATE INDEX "listings_region_index" ON "listings" USING btree ("region","created_at","id") WHERE "listings"."open";--> statement-breakpoint
-CREATE INDEX "listings_trade_region_index" ON "listings" USING btree ("trade","region","created_at","id") WHERE "listings"."open";--> statement-breakpoint
+CREATE INDEX "listings_open_index" ON "listings" USING btree ("published_at","id") WHERE "listings"."open";--> statement-breakpoint
+CREATE INDEX "listings_trade_index" ON "listings" USING btree ("trade","published_at","id") WHERE "listings"."open";--> statement-breakpoint
+CREATE INDEX "listings_region_index" ON "listings" USING btree ("region","published_at","id") WHERE "listings"."open";--> statement-breakpoint
+CREATE INDEX "listings_trade_region_index" ON "listings" USING btree ("trade","region","published_at","id") WHERE "listings"."open";--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_leader_index" ON "memberships" USING btree ("project_id") WHERE "memberships"."role" = 'leader' and "memberships"."left_at" is null;--> statement-breakpoint
 CREATE INDEX "payments_sync_index" ON "payments" USING btree ("user_id","sync_version");--> statement-breakpoint
@@ -358,6 +366,7 @@ CREATE INDEX "photos_entry_index" ON "photos" USING btree ("entry_id");--> state
 CREATE INDEX "projects_owner_index" ON "projects" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "projects_company_index" ON "projects" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "rate_limit_attempts_key_index" ON "rate_limit_attempts" USING btree ("key_hash","expires_at");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_expiry_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "tombstones_sync_index" ON "tombstones" USING btree ("user_id","sync_version");--> statement-breakpoint
 CREATE INDEX "tasks_project_due_date_index" ON "tasks" USING btree ("project_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "tasks_project_done_index" ON "tasks" USING btree ("project_id","done_at");--> statement-breakpoint

@@ -13,7 +13,7 @@ export function buildListing(fields: Partial<Listing> = {}): Listing {
     ...LISTING_TERMS,
     description: 'Lodging and meals provided',
     open: true,
-    createdAt: '2026-03-08T22:00:00.000Z',
+    publishedAt: '2026-03-08T22:00:00.000Z',
     leaderName: '박정식',
     memberCount: 4,
     companyName: null,

@@ -93,7 +93,7 @@ async function insertListing(project) {
   const terms = { trade: 'rebar', region: 'seoul', payMinKrw: 0, payMaxKrw: 0, workDays: [1] };
   await database
     .insert(listings)
-    .values({ ...terms, id, projectId: project.id, description: '', open: true, createdAt: NOW });
+    .values({ ...terms, id, projectId: project.id, description: '', open: true, publishedAt: NOW });
   return id;
 }
 

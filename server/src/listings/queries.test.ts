@@ -25,7 +25,7 @@ before(async () => {
     select ${id}, ${leader.id}, 'team', '현장', '', 300, 0, ${TODAY}, 'active' from ${rowNumbers}`);
   await database.execute(sql`
     insert into listings
-      (id, project_id, trade, region, pay_min_krw, pay_max_krw, work_days, description, open, created_at)
+      (id, project_id, trade, region, pay_min_krw, pay_max_krw, work_days, description, open, published_at)
     select ${id}, ${id}, ${pickByRowNumber(tradeIdSchema.options, 1)},
       ${pickByRowNumber(regionIdSchema.options, 2)}, 0, 0, '{1}', '', row_number % 5 > 0,
       ${NOW}::timestamptz - row_number * interval '1 minute'

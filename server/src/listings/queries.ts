@@ -56,7 +56,7 @@ function selectListings(
     .innerJoin(users, eq(users.id, projects.ownerId))
     .leftJoin(companies, and(eq(companies.id, projects.companyId), eq(companies.verified, true)))
     .where(filter)
-    .orderBy(desc(listings.createdAt), desc(listings.id))
+    .orderBy(desc(listings.publishedAt), desc(listings.id))
     .limit(limit);
 }
 
@@ -87,7 +87,7 @@ export function buildSearchStatement(
     isOpen,
     trade ? inArray(listings.trade, findTradeIds(trade)) : undefined,
     region ? eq(listings.region, region) : undefined,
-    matchOlderRows(listings.createdAt, listings.id, decodeCursor(timestampSortKeySchema, cursor)),
+    matchOlderRows(listings.publishedAt, listings.id, decodeCursor(timestampSortKeySchema, cursor)),
   );
   return selectListings(database, filter, LISTING_PAGE_SIZE + 1);
 }
@@ -97,5 +97,5 @@ export async function searchListings(
   query: ListingQuery,
 ): Promise<Page<Listing>> {
   const rows = await buildSearchStatement(database, query);
-  return createPage(rows, LISTING_PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+  return createPage(rows, LISTING_PAGE_SIZE, ({ publishedAt, id }) => [publishedAt, id]);
 }

@@ -53,7 +53,7 @@ test('a listing has the leader, team size and company, and no contact, member or
     leaderId: leader.id,
     description: '',
     open: true,
-    createdAt: NOW,
+    publishedAt: NOW,
     leaderName: '박정식',
     memberCount: 2,
     companyName: '한빛건설',
@@ -162,7 +162,7 @@ test('PUT /listings/:id refuses a payMaxKrw below the stored payMinKrw', async (
   assertFieldError(await leader.put(listingUrl, { payMaxKrw: 199_999 }), 'payMinKrw');
 });
 
-test('PUT /listings/:id keeps omitted fields and createdAt', async () => {
+test('PUT /listings/:id keeps omitted fields and publishedAt', async () => {
   const { leader, listing, listingUrl } = await createRecruitingTeam({ open: false });
   timeSource.advance(MS_PER_MINUTE);
 
@@ -170,6 +170,22 @@ test('PUT /listings/:id keeps omitted fields and createdAt', async () => {
 
   assert.deepEqual(response.json(), { ...listing, description: '숙식 제공' });
 });
+
+for (const [wasOpen, expectedIndex] of [
+  [false, 0],
+  [true, 1],
+]) {
+  test(`opening the older of two listings, with open ${wasOpen}, gives it index ${expectedIndex}`, async () => {
+    const { leader, listing, listingUrl } = await createRecruitingTeam({ open: wasOpen });
+    timeSource.advance(MS_PER_MINUTE);
+    await publishListing();
+    timeSource.advance(MS_PER_MINUTE);
+
+    await leader.put(listingUrl, { open: true });
+
+    assert.equal((await searchListings()).items[expectedIndex].id, listing.id);
+  });
+}
 
 test('PUT /listings/:id sorts workDays and removes duplicates', async () => {
   assert.deepEqual((await publishListing({ workDays: [6, 0, 6, 2] })).workDays, [0, 2, 6]);

@@ -37,12 +37,18 @@ export async function saveListing(
   }
 
   const fields = mergeListingFields(stored, input);
+  // A project keeps its one listing, so reopening is the only way to recruit anew.
+  const isReopening = fields.open && !stored?.open;
+  const row = {
+    ...fields,
+    publishedAt: stored && !isReopening ? stored.publishedAt : now.toISOString(),
+  };
   const { rowCount } = await transaction
     .insert(listings)
-    .values({ ...fields, id, createdAt: now.toISOString() })
+    .values({ ...row, id })
     .onConflictDoUpdate({
       target: listings.id,
-      set: fields,
+      set: row,
       setWhere: eq(listings.projectId, projectId),
     });
   // No row is written when `id` belongs to another project's listing.

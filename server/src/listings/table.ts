@@ -19,11 +19,11 @@ export const listings = pgTable(
     workDays: integer().array().notNull(),
     description: text().notNull(),
     open: boolean().notNull(),
-    createdAt: isoTimestamp().notNull(),
+    publishedAt: isoTimestamp().notNull(),
   },
   (table) => {
     const isOpen = sql`${table.open}`;
-    const sortKey = [table.createdAt, table.id] as const;
+    const sortKey = [table.publishedAt, table.id] as const;
     return [
       unique('listings_project_unique').on(table.projectId),
       index('listings_open_index')

@@ -39,6 +39,6 @@ export const routes: FakeRoutes = {
       memberCount: 1,
       companyName: null,
     };
-    return listings.put({ id, createdAt: now, ...team, ...stored, ...fields });
+    return listings.put({ id, publishedAt: now, ...team, ...stored, ...fields });
   },
 };
