@@ -216,6 +216,24 @@ test('an application stays sent when the team is full', async () => {
   assert.partialDeepStrictEqual(await listItems(applicant, '/applications'), [{ status: 'sent' }]);
 });
 
+test("joining with an invite accepts only that user's application to that team", async () => {
+  const { leader, applicant, application, outsider, project, listing } =
+    await createTeamWithApplicant();
+  await postApplication(outsider, listing);
+  await postApplication(applicant, (await createRecruitingTeam()).listing);
+  const { code } = (await leader.post('/invites', { projectId: project.id })).json();
+
+  await applicant.post('/memberships', { inviteCode: code });
+
+  for (const user of [leader, applicant]) {
+    const accepted = await listItems(user, '/applications?status=accepted');
+    assert.deepEqual(
+      accepted.map(({ id }) => id),
+      [application.id],
+    );
+  }
+});
+
 async function createTeamWithRemovedApplicant() {
   const team = await createTeamWithApplicant();
   await team.leader.patch(team.applicationUrl, { status: 'accepted' });

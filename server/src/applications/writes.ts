@@ -3,16 +3,17 @@ import { randomUUID } from 'node:crypto';
 
 import type { Application, Decision } from '@harupum/domain/application';
 import { DomainError } from '@harupum/domain/errors';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { lockProjectAccess, requireProjectAccess } from '../access/projectAccess.ts';
 import { lockUser } from '../account/queries.ts';
 import type { ServerContext } from '../context.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { getListing } from '../listings/queries.ts';
+import { listings } from '../listings/table.ts';
 import { addMember } from '../memberships/addMember.ts';
 import { isCurrentMember } from '../memberships/queries.ts';
-import { lockProject } from '../projects/queries.ts';
+import { lockProject, type MembershipKey } from '../projects/queries.ts';
 import { queuePush } from '../push/queuePush.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
 import {
@@ -111,6 +112,24 @@ export async function decideApplication(
   const type = status === 'accepted' ? 'applicationAccepted' : 'applicationDeclined';
   queuePush(context, transaction, [stored.applicantId], { type, projectId });
   return application;
+}
+
+/** Accepts the application, if any, of a user who has joined the project with an invite. */
+export async function acceptMemberApplication(
+  transaction: Transaction,
+  { projectId, userId }: MembershipKey,
+): Promise<void> {
+  await transaction
+    .update(applications)
+    .set({ status: 'accepted' })
+    .from(listings)
+    .where(
+      and(
+        eq(listings.projectId, projectId),
+        eq(applications.listingId, listings.id),
+        eq(applications.applicantId, userId),
+      ),
+    );
 }
 
 export async function withdrawApplication(

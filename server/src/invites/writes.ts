@@ -6,6 +6,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { lockProjectAccess } from '../access/projectAccess.ts';
 import { lockUser } from '../account/queries.ts';
+import { acceptMemberApplication } from '../applications/writes.ts';
 import type { ServerContext } from '../context.ts';
 import { runTransaction, type Transaction } from '../database/transaction.ts';
 import { addMember } from '../memberships/addMember.ts';
@@ -72,6 +73,7 @@ export async function redeemInvite(
 
   if (!isMember) {
     await addMember(transaction, { projectId, userId }, now);
+    await acceptMemberApplication(transaction, { projectId, userId });
     await transaction
       .update(invites)
       .set({ usedCount: sql`${invites.usedCount} + 1` })
