@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -35,20 +35,64 @@ interface SheetProps extends SheetPanelProps {
   visible?: boolean;
 }
 
-/** A sheet that opens over another must be its descendant: iOS cannot present sibling modals. */
+type SetNestedPanel = (panelProps: SheetPanelProps | null) => void;
+
+const NestedPanelContext = createContext<SetNestedPanel | null>(null);
+
+/**
+ * A sheet that opens over another must be its descendant, and is displayed in that sheet's modal:
+ * iOS cannot present sibling modals, and can leave a modal on screen that closes together with
+ * one above it. A nested sheet therefore receives only the contexts that enclose the outer sheet.
+ */
 export function Sheet({ visible = true, ...panelProps }: SheetProps) {
+  const setNestedPanel = use(NestedPanelContext);
   if (!visible) return null;
+
+  return setNestedPanel ? (
+    <NestedSheet panelProps={panelProps} setNestedPanel={setNestedPanel} />
+  ) : (
+    <SheetModal {...panelProps} />
+  );
+}
+
+interface NestedSheetProps {
+  panelProps: SheetPanelProps;
+  setNestedPanel: SetNestedPanel;
+}
+
+function NestedSheet({ panelProps, setNestedPanel }: NestedSheetProps) {
+  useEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    setNestedPanel(panelProps);
+    return () => setNestedPanel(null);
+  }, [panelProps, setNestedPanel]);
+
+  return null;
+}
+
+function SheetModal(panelProps: SheetPanelProps) {
+  const [nestedPanel, setNestedPanel] = useState<SheetPanelProps | null>(null);
+  const topPanel = nestedPanel ?? panelProps;
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={panelProps.title}
-      onRequestClose={() => panelProps.onClose()}
+      aria-label={topPanel.title}
+      onRequestClose={() => topPanel.onClose()}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <SheetPanel {...panelProps} />
+        <View aria-hidden={nestedPanel !== null} collapsable={false} style={styles.container}>
+          <NestedPanelContext value={setNestedPanel}>
+            <SheetPanel {...panelProps} />
+          </NestedPanelContext>
+        </View>
+        {nestedPanel && (
+          <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+            <SheetPanel {...nestedPanel} />
+          </View>
+        )}
         <Toaster inModal />
       </GestureHandlerRootView>
     </Modal>

@@ -241,4 +241,13 @@ describe('leaving', () => {
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
+
+  test("asks within the FormSheet's own native modal", async () => {
+    await openForm({ isSheet: true });
+    await enterWage('500');
+
+    await pressButton('Close');
+
+    expect(screen.container.queryAll(({ type }) => type === 'Modal')).toHaveLength(1);
+  });
 });
