@@ -5,7 +5,7 @@ import { createApiClient } from '@/services/apiClient';
 import { onlineApi } from '@/store/onlineApi';
 import { selectLanguage } from '@/store/preferences/preferencesSelectors';
 import { rootReducer } from '@/store/rootReducer';
-import { tokenCleared } from '@/store/session/sessionSlice';
+import { handleUnauthorized } from '@/store/session/sessionThunks';
 import type { AppDependencies, AppStore, ThunkDependencies } from '@/store/types';
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
@@ -16,7 +16,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       apiUrl,
       getToken: () => store.getState().session.token,
       getLanguage: () => selectLanguage(store.getState(), deviceServices.getLanguageCode()),
-      onUnauthorized: () => store.dispatch(tokenCleared()),
+      onUnauthorized: () => void store.dispatch(handleUnauthorized()),
     }),
     queueMutex: new Mutex(),
     syncMutex: new Mutex(),

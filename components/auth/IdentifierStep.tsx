@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { announceError } from '@/components/auth/announceError';
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { Banner } from '@/components/common/Banner';
+import { SessionExpiredBanner } from '@/components/auth/SessionExpiredBanner';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/form/TextField';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
@@ -61,9 +61,7 @@ export function IdentifierStep({ initialIdentifier, onCodeSent }: IdentifierStep
   return (
     <FormikProvider value={form}>
       <AuthLayout title={t('headline')} message={t('introduction')}>
-        {isSessionExpired && (
-          <Banner title={t('sessionExpired.title')} message={t('sessionExpired.message')} />
-        )}
+        {isSessionExpired && <SessionExpiredBanner />}
         {isPhoneAvailable && (
           <SegmentedTabs
             tabs={METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}

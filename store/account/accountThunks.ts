@@ -3,6 +3,7 @@ import type { AccountInput, Language } from '@harupum/domain/account';
 import { deleteAccount } from '@/services/accountService';
 import { selectLanguage } from '@/store/preferences/preferencesSelectors';
 import { savePreferences } from '@/store/preferences/preferencesThunks';
+import { selectIsSignedIn } from '@/store/session/sessionSelectors';
 import { signOut } from '@/store/session/sessionThunks';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';
@@ -22,8 +23,14 @@ export function saveLanguage(choice: Language | null): AppThunk {
 
 /** Needs a connection. The phone keeps its data unless the server confirms the deletion. */
 export function removeAccount(): AppThunk {
-  return async (dispatch, _getState, { apiClient }) => {
-    await deleteAccount(apiClient);
+  return async (dispatch, getState, { apiClient }) => {
+    await dispatch(savePreferences({ accountDeletionSequence: getState().queue.lastSequence }));
+    try {
+      await deleteAccount(apiClient);
+    } catch (error) {
+      // `handleUnauthorized` has signed out when an earlier request deleted the account.
+      if (selectIsSignedIn(getState())) throw error;
+    }
     await dispatch(signOut());
   };
 }

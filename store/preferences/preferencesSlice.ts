@@ -10,6 +10,8 @@ export interface Preferences {
   language: Language | null;
   isLocationExplained: boolean;
   isNotificationPermissionRequested: boolean;
+  /** The queue's `lastSequence` when the user last confirmed the deletion of their account. */
+  accountDeletionSequence: number | null;
 }
 
 const initialState: Preferences = {
@@ -17,6 +19,7 @@ const initialState: Preferences = {
   language: null,
   isLocationExplained: false,
   isNotificationPermissionRequested: false,
+  accountDeletionSequence: null,
 };
 
 export const preferencesSlice = createSlice({

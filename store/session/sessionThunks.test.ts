@@ -1,3 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { ConnectionError } from '@/services/apiErrors';
+import { removeAccount } from '@/store/account/accountThunks';
 import { saveEntry } from '@/store/journal/journalThunks';
 import { selectIsSessionExpired, selectIsSignedIn } from '@/store/session/sessionSelectors';
 import { signOut } from '@/store/session/sessionThunks';
@@ -31,6 +35,11 @@ async function expireSessionWithQueuedEntries() {
   api.accountsByToken.clear();
   phone.setOnline(true);
   await phone.runSync();
+}
+
+async function listUserKeys() {
+  const keys = await phone.deviceServices.keyValueStore.getAllKeys();
+  return keys.filter((key) => key.includes(TEST_USER_ID));
 }
 
 test('a 401 response asks for sign-in and keeps the queue', async () => {
@@ -86,8 +95,7 @@ test("signOut removes the user's storage keys while offline", async () => {
 
   await phone.dispatch(signOut());
 
-  const keys = await phone.deviceServices.keyValueStore.getAllKeys();
-  expect(keys.filter((key) => key.includes(TEST_USER_ID))).toEqual([]);
+  expect(await listUserKeys()).toEqual([]);
 });
 
 test('signOut revokes the token on the server', async () => {
@@ -98,4 +106,36 @@ test('signOut revokes the token on the server', async () => {
 
   await waitUntil(() => findRevocations().length > 0);
   expect(findRevocations()).toMatchObject([{ token }]);
+});
+
+describe('an account deletion whose response was lost', () => {
+  beforeEach(async () => {
+    const restoreResponses = phone.network.dropResponses('DELETE', '/account');
+    await expect(phone.dispatch(removeAccount())).rejects.toThrow(ConnectionError);
+    restoreResponses();
+  });
+
+  test("removes the user's storage keys at the first sync after a restart", async () => {
+    await phone.restart();
+
+    await phone.runSync();
+
+    await waitFor(async () => expect(await listUserKeys()).toEqual([]));
+  });
+
+  test('succeeds when the user repeats it', async () => {
+    await phone.dispatch(removeAccount());
+
+    expect(await listUserKeys()).toEqual([]);
+  });
+});
+
+test('a 401 response keeps what was queued after a failed account deletion', async () => {
+  phone.setOnline(false);
+  await expect(phone.dispatch(removeAccount())).rejects.toThrow(ConnectionError);
+
+  await expireSessionWithQueuedEntries();
+
+  expect(selectIsSessionExpired(phone.getState())).toBe(true);
+  expect(selectPendingCount(phone.getState())).toBe(3);
 });

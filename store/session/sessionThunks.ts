@@ -94,3 +94,15 @@ export function signOut(): AppThunk {
     });
   };
 }
+
+/**
+ * Asks for sign-in and keeps the user's data, unless their last action was deleting the account:
+ * the 401 response then confirms a deletion whose own response was lost.
+ */
+export function handleUnauthorized(): AppThunk {
+  return async (dispatch, getState) => {
+    const { preferences, queue } = getState();
+    if (preferences.accountDeletionSequence === queue.lastSequence) await dispatch(signOut());
+    else dispatch(tokenCleared());
+  };
+}
