@@ -28,6 +28,10 @@ interface CodeStepProps {
   onBack: () => void;
 }
 
+function countChangedDigits(previousCode: string, code: string): number {
+  return [...code].filter((digit, index) => digit !== previousCode[index]).length;
+}
+
 export function CodeStep({ identifier, onCodeSent, onBack }: CodeStepProps) {
   const { t } = useTranslation(['auth', 'validation']);
   const dispatch = useAppDispatch();
@@ -62,7 +66,9 @@ export function CodeStep({ identifier, onCodeSent, onBack }: CodeStepProps) {
   function changeCode(text: string): void {
     setCode(text);
     setErrorMessage(null);
-    if (text.length === SIGN_IN_CODE_LENGTH) verifyCode(text);
+    // Typing over a wrong code would otherwise use one of its attempts for each digit.
+    const isOneDigitReplaced = text.length === code.length && countChangedDigits(code, text) === 1;
+    if (text.length === SIGN_IN_CODE_LENGTH && !isOneDigitReplaced) verifyCode(text);
   }
 
   const message = t('code.sentTo', {

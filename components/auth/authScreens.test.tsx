@@ -1,17 +1,15 @@
 import { MS_PER_MINUTE } from '@harupum/domain/time';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { selectAccount, selectHasProfile } from '@/store/account/accountSelectors';
+import { selectUserId } from '@/store/session/sessionSelectors';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
+import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 import { waitUntil } from '@/test/waitUntil';
 
 const NEW_USER_LOGIN = { identifier: 'new@example.com', name: '', trade: '' };
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function requestCode(identifier = '01012345678') {
   await fireEvent.changeText(await screen.findByLabelText('Mobile number'), identifier);
@@ -67,6 +65,18 @@ describe('identifier step', () => {
 
     expect(await screen.findByText(/Unsent records are kept/)).toBeOnTheScreen();
   });
+
+  test("removes an expired session's records on request", async () => {
+    const api = await startFakeApi();
+    const phone = await renderApp({ backend: api });
+    api.accountsByToken.clear();
+    await phone.runSync();
+
+    await pressButton('Remove from this phone');
+    await pressButton('Sign out');
+
+    await waitFor(() => expect(selectUserId(phone.getState())).toBeNull());
+  });
 });
 
 describe('code step', () => {
@@ -114,6 +124,21 @@ describe('code step', () => {
     await screen.findByRole('alert');
 
     expect(phone.network.findRequests('POST', '/auth/verify')).toHaveLength(1);
+  });
+
+  test('uses one attempt for a code that is typed over a wrong one', async () => {
+    const phone = await openCodeStep();
+    await pasteCode('000000');
+    await screen.findByRole('alert');
+
+    for (const [index, digit] of [...'123456'].entries()) {
+      await fireEvent.changeText(screen.getAllByLabelText('Sign-in code')[index], digit);
+    }
+    await pressButton('Sign in');
+
+    await screen.findByText('Welcome');
+    const requests = phone.network.findRequests('POST', '/auth/verify');
+    expect(requests.map(({ body }) => body.code)).toEqual(['000000', '123456']);
   });
 
   test('requests a new code after the resend delay', async () => {

@@ -19,7 +19,7 @@ test('identifierSchema trims and lower-cases an e-mail address', () => {
   assert.equal(identifierSchema.parse(' Kim@Example.COM '), 'kim@example.com');
 });
 
-for (const text of ['010-123', '02-123-4567', 'kim@', 'kim']) {
+for (const text of ['010-123', '010-1234-567', '02-123-4567', 'kim@', 'kim']) {
   test(`identifierSchema rejects "${text}"`, () => {
     assert.equal(identifierSchema.safeParse(text).error.issues[0].params.code, 'invalidIdentifier');
   });

@@ -9,6 +9,8 @@ import { createIssue } from './validation.ts';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MS = 10 * MS_PER_MINUTE;
 const MAX_IDENTIFIER_LENGTH = 254;
+// libphonenumber accepts a 010 number of 10 digits, although every such number has 11.
+const SHORT_010_NUMBER_PATTERN = /^\+8210\d{7}$/;
 
 const signInMethodSchema = z.enum(['email', 'phone']);
 export type SignInMethod = z.infer<typeof signInMethodSchema>;
@@ -22,7 +24,9 @@ const emailSchema = z.email().toLowerCase();
 function normalizeIdentifier(text: string): string | undefined {
   if (getSignInMethod(text) === 'email') return emailSchema.safeParse(text).data;
   const phoneNumber = parsePhoneNumberFromString(text, 'KR');
-  return phoneNumber?.isValid() ? phoneNumber.number : undefined;
+  if (!phoneNumber?.isValid() || SHORT_010_NUMBER_PATTERN.test(phoneNumber.number))
+    return undefined;
+  return phoneNumber.number;
 }
 
 /** Normalizes to a lower-case e-mail address or an E.164 mobile number. */
