@@ -1,5 +1,5 @@
 import { MS_PER_SECOND } from '@harupum/domain/time';
-import { calculateWorkedMs } from '@harupum/domain/workUnits';
+import { calculateWorkedMs, suggestDayWorkUnits } from '@harupum/domain/workUnits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import type { DayKey } from '@/store/journal/dayRecords';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
-import { saveEntry } from '@/store/journal/journalThunks';
+import { saveWorkUnits } from '@/store/journal/journalThunks';
 
 // The chips appear where the clock button was, so a double tap would change the day's pay.
 const CHIP_INPUT_DELAY_MS = MS_PER_SECOND;
@@ -26,7 +26,7 @@ interface ClockOutSummarySheetProps {
 }
 
 export function ClockOutSummarySheet({ dayKey, onClose }: ClockOutSummarySheetProps) {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'journal']);
   const { formatDate, formatDuration, formatMoney, formatUnits } = useFormat();
   const dispatch = useAppDispatch();
   const { entry, attendances } = useAppSelector((state) =>
@@ -34,13 +34,14 @@ export function ClockOutSummarySheet({ dayKey, onClose }: ClockOutSummarySheetPr
   );
   const timeSource = useTimeSource();
   const [openedAtMs] = useState(() => timeSource.now().getTime());
-  const [saveWorkUnits] = useAction(async (workUnits: number) => {
+  const [changeUnits] = useAction(async (workUnits: number) => {
     if (timeSource.now().getTime() - openedAtMs < CHIP_INPUT_DELAY_MS) return;
-    await dispatch(saveEntry(dayKey, { workUnits }));
+    await dispatch(saveWorkUnits(dayKey, workUnits));
   });
 
   // The entry is gone when the server rejected the clock-out; Home's banner then says so.
   if (!entry) return null;
+  const suggestedWorkUnits = suggestDayWorkUnits(attendances);
 
   return (
     <Sheet
@@ -58,7 +59,12 @@ export function ClockOutSummarySheet({ dayKey, onClose }: ClockOutSummarySheetPr
       />
       <Column gap="sm">
         <AppText variant="label">{t('summary.changeUnits')}</AppText>
-        <WorkUnitsChips value={entry.workUnits} onChange={saveWorkUnits} />
+        <WorkUnitsChips value={entry.workUnits} onChange={changeUnits} />
+        {entry.workUnits !== suggestedWorkUnits && (
+          <AppText variant="caption" tone="secondary">
+            {t('journal:entry.unitsSuggestion', { units: formatUnits(suggestedWorkUnits) })}
+          </AppText>
+        )}
       </Column>
     </Sheet>
   );

@@ -17,9 +17,15 @@ interface OpenAttendanceCardProps {
   attendance: Attendance;
   project: Project;
   isLocating: boolean;
+  onLocationGranted: () => void;
 }
 
-export function OpenAttendanceCard({ attendance, project, isLocating }: OpenAttendanceCardProps) {
+export function OpenAttendanceCard({
+  attendance,
+  project,
+  isLocating,
+  onLocationGranted,
+}: OpenAttendanceCardProps) {
   const { t } = useTranslation('home');
   const { formatTime } = useFormat();
   const isUnconfirmed = !isLocating && !attendance.insideFence;
@@ -39,7 +45,9 @@ export function OpenAttendanceCard({ attendance, project, isLocating }: OpenAtte
       {isUnconfirmed && isLinkedProject(project) && (
         <Banner tone="warning" message={t('position.companyReview')} />
       )}
-      {isUnconfirmed && project.siteLat !== null && <AllowLocationButton />}
+      {isUnconfirmed && project.siteLat !== null && (
+        <AllowLocationButton onGranted={onLocationGranted} />
+      )}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { notificationAsync } from 'expo-haptics';
 
 import { clockIn } from '@/store/attendance/attendanceThunks';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
+import { saveWorkUnits } from '@/store/journal/journalThunks';
 import { createTestPhone } from '@/test/createTestPhone';
 import { buildProject } from '@/test/factories/project';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
@@ -153,6 +154,15 @@ describe('location permission', () => {
     expect(screen.getByRole('button', { name: 'Clock Out' })).toBeOnTheScreen();
   });
 
+  test('records the position when the permission is granted just after the clock-in', async () => {
+    await renderAndClockIn({ location });
+    await pressButton('Not now');
+
+    await pressButton('Allow location');
+
+    expect(await screen.findByText('On site')).toBeOnTheScreen();
+  });
+
   test('does not explain again after the user declined', async () => {
     const phone = await renderAndClockIn({ location });
     await pressButton('Not now');
@@ -173,7 +183,7 @@ describe('location permission', () => {
     await phone.dispatch(clockIn(project.id));
     await renderApp({ phone });
 
-    await pressButton('Allow location for next time');
+    await pressButton('Allow location');
 
     await waitFor(() => expect(openSystemSettings).toHaveBeenCalledTimes(1));
   });
@@ -221,6 +231,26 @@ describe('clock-out summary', () => {
       workUnits: 1.5,
       workUnitsSource: 'manual',
     });
+  });
+
+  test('leaves the units suggested when the selected chip is pressed', async () => {
+    const phone = await renderSummary();
+    phone.timeSource.advance(1000);
+
+    await fireEvent.press(screen.getByRole('radio', { name: '1.0' }));
+    await phone.runSync();
+
+    expect(getMondayRecords(phone).entry.workUnitsSource).toBe('suggested');
+  });
+
+  test('displays the suggestion when the units were set before the clock-out', async () => {
+    const phone = await renderAndClockIn();
+    await phone.dispatch(saveWorkUnits({ projectId: project.id, date: MONDAY }, 1));
+    phone.timeSource.advance(12 * MS_PER_HOUR);
+
+    await pressButton('Clock Out');
+
+    expect(await screen.findByText('Your hours suggest 1.5.')).toBeOnTheScreen();
   });
 
   test('leaves the units suggested when it is closed without a change', async () => {

@@ -16,7 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
-import { saveEntry } from '@/store/journal/journalThunks';
+import { saveWorkUnits } from '@/store/journal/journalThunks';
 
 interface DaySheetProps {
   date: string;
@@ -36,8 +36,7 @@ export function DaySheet({ date, projects, initialProject, onClose }: DaySheetPr
   const holidayName = findHolidayName(date);
 
   const [saveUnits] = useAction(async (workUnits: number) => {
-    // Saving unchanged units would stop them from following the day's hours.
-    if (workUnits !== entry?.workUnits) await dispatch(saveEntry(dayKey, { workUnits }));
+    await dispatch(saveWorkUnits(dayKey, workUnits));
     onClose();
     toast.success(t('common:saved'));
   });

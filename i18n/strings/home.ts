@@ -33,7 +33,7 @@ const en = {
     message: 'Harupum checks your location once at clock-in, to record that you were on site.',
     confirm: 'Continue',
     decline: 'Not now',
-    allow: 'Allow location for next time',
+    allow: 'Allow location',
   },
   cancel: {
     action: 'Cancel clock-in',
@@ -104,7 +104,7 @@ const ko: typeof en = {
     message: '현장에 있었다는 기록을 남기려고, 출근할 때 한 번만 위치를 확인해요.',
     confirm: '계속',
     decline: '나중에',
-    allow: '다음 출근부터 위치 허용하기',
+    allow: '위치 허용하기',
   },
   cancel: {
     action: '출근 취소',

@@ -1,10 +1,7 @@
-import { getEntryId } from '@harupum/domain/journalEntry';
-
 import type { DayKey } from '@/store/journal/dayRecords';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
-import { createSaveEntryMutation } from '@/store/journal/journalThunks';
+import { createDeleteEntryMutation, createSaveEntryMutation } from '@/store/journal/journalThunks';
 import { requireUserId } from '@/store/session/sessionSelectors';
-import type { Mutation } from '@/store/sync/mutations';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';
 
@@ -29,10 +26,7 @@ export function fillDays(dayKeys: DayKey[], workUnits: number): AppThunk<Promise
 export function undoFillDays(dayKeys: DayKey[]): AppThunk {
   return (dispatch, getState) => {
     const userId = requireUserId(getState());
-    const mutations = dayKeys.map((dayKey): Mutation => ({
-      type: 'deleteEntry',
-      payload: { id: getEntryId({ userId, ...dayKey }), dayKey },
-    }));
+    const mutations = dayKeys.map((dayKey) => createDeleteEntryMutation({ ...dayKey, userId }));
     return dispatch(enqueueMutations(mutations));
   };
 }

@@ -1,6 +1,7 @@
 import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceThunks';
 import { createDeleteExpenseMutation } from '@/store/journal/createExpenseWrites';
 import type { DaySnapshot } from '@/store/journal/dayEdit';
+import { createDeleteEntryMutation } from '@/store/journal/journalThunks';
 import { createDeletePhotoMutations } from '@/store/photos/entryPhotos';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';
@@ -9,14 +10,13 @@ import type { AppThunk } from '@/store/types';
 export function deleteDay({ entry, attendances, expenses, photoIds }: DaySnapshot): AppThunk {
   return async (dispatch) => {
     if (!entry) return;
-    const dayKey = { projectId: entry.projectId, date: entry.date };
     const closedAttendances = attendances.filter(({ clockOutAt }) => clockOutAt !== null);
     await dispatch(
       enqueueMutations([
         ...closedAttendances.map(createDeleteAttendanceMutation),
         ...expenses.map(createDeleteExpenseMutation),
-        ...createDeletePhotoMutations(photoIds, dayKey),
-        { type: 'deleteEntry', payload: { id: entry.id, dayKey } },
+        ...createDeletePhotoMutations(photoIds, entry),
+        createDeleteEntryMutation(entry),
       ]),
     );
   };

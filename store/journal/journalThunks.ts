@@ -1,6 +1,7 @@
-import { getEntryId, type EntryChanges } from '@harupum/domain/journalEntry';
+import { getEntryId, type EntryChanges, type EntryKey } from '@harupum/domain/journalEntry';
 
 import type { DayKey } from '@/store/journal/dayRecords';
+import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { selectInitialWage } from '@/store/projects/projectSelectors';
 import { requireUserId } from '@/store/session/sessionSelectors';
 import type { Mutation } from '@/store/sync/mutations';
@@ -20,7 +21,20 @@ export function createSaveEntryMutation(
   };
 }
 
+export function createDeleteEntryMutation(key: EntryKey): Mutation {
+  const dayKey = { projectId: key.projectId, date: key.date };
+  return { type: 'deleteEntry', payload: { id: getEntryId(key), dayKey } };
+}
+
 export function saveEntry(dayKey: DayKey, changes: EntryChanges): AppThunk {
   return (dispatch, getState) =>
     dispatch(enqueueMutations([createSaveEntryMutation(getState(), dayKey, changes)]));
+}
+
+/** Unchanged units are not saved, because they would then stop following the day's hours. */
+export function saveWorkUnits(dayKey: DayKey, workUnits: number): AppThunk {
+  return async (dispatch, getState) => {
+    const { entry } = selectDayRecords(getState(), dayKey.projectId, dayKey.date);
+    if (workUnits !== entry?.workUnits) await dispatch(saveEntry(dayKey, { workUnits }));
+  };
 }

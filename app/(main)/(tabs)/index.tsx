@@ -70,6 +70,7 @@ export default function HomeScreen() {
               isLocating={
                 position.isExplanationVisible || position.locatingIds.includes(openAttendance.id)
               }
+              onLocationGranted={() => position.requestPosition(openAttendance.id)}
             />
           ) : (
             <TodayCard project={project} today={today} />
