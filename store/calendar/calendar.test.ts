@@ -30,6 +30,22 @@ test('displaying a month reads no other month of a ten-year history', () => {
   expect(new Set(readMonth.mock.calls.map(([, period]) => period))).toEqual(new Set(['2020-05']));
 });
 
+test('an entry written while clocked in is not displayed as a day off', () => {
+  const state = buildState({
+    projects: [project],
+    attendances: [
+      buildAttendance({ projectId, clockInAt: '2026-03-08T22:00:00.000Z', clockOutAt: null }),
+    ],
+    journalEntries: [buildEntry({ projectId, date: '2026-03-09', workUnits: 0, notes: '3층' })],
+  });
+
+  expect(selectCalendarMonth(state, '2026-03').days).toContainEqual({
+    date: '2026-03-09',
+    projectUnits: [],
+    markers: ['clockedIn', 'hasDetails'],
+  });
+});
+
 describe('assignProjectColors', () => {
   const projects = range(projectColors.length + 1).map((index) =>
     buildProject({ joinedAt: `${2010 + index}-01-01T00:00:00.000Z` }),
@@ -72,6 +88,14 @@ describe('selectProjectsForDates', () => {
 
   test("lists the project of the day's entry first", () => {
     expect(selectProjectsForDates(state, '2026-03', ['2026-03-07'])[0]).toEqual(sideProject);
+  });
+
+  test("lists Home's new project before one that had ended by the date", () => {
+    const endedProject = { ...sideProject, endDate: '2026-02-28' };
+    const newProject = buildProject({ startDate: '2026-03-09' });
+    const newState = buildState({ projects: [endedProject, newProject] });
+
+    expect(selectProjectsForDates(newState, '2026-03', ['2026-03-06'])[0]).toEqual(newProject);
   });
 
   test('lists an archived project first when only it was running on the date', () => {

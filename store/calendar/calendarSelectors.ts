@@ -1,3 +1,4 @@
+import type { Attendance } from '@harupum/domain/attendance';
 import type { JournalEntry } from '@harupum/domain/journalEntry';
 import { isActiveProject, type Project } from '@harupum/domain/project';
 import { getWorkDate, listPeriodDates } from '@harupum/domain/time';
@@ -33,6 +34,16 @@ export interface CalendarMonth {
 /** A day with an open attendance is not empty: its entry is created at clock-out. */
 export function isDayEmpty({ projectUnits, markers }: CalendarDay): boolean {
   return projectUnits.length === 0 && !markers.includes('clockedIn');
+}
+
+/** An entry written while clocked in has 0 units until the clock-out, but is not a day off. */
+function isAwaitingUnits(entry: JournalEntry, dayAttendances: Attendance[]): boolean {
+  return (
+    entry.workUnits === 0 &&
+    dayAttendances.some(
+      ({ projectId, clockOutAt }) => projectId === entry.projectId && clockOutAt === null,
+    )
+  );
 }
 
 function sumProjectUnits(projects: ColoredProject[], entries: JournalEntry[]): ProjectUnits[] {
@@ -74,9 +85,10 @@ export const selectCalendarMonth = createSelector(
     const days = listPeriodDates(period).map((date): CalendarDay => {
       const dayEntries = entries.filter((entry) => entry.date === date);
       const attendances = attendancesByDate[date] ?? [];
+      const entriesWithUnits = dayEntries.filter((entry) => !isAwaitingUnits(entry, attendances));
       return {
         date,
-        projectUnits: sumProjectUnits(coloredProjects, dayEntries),
+        projectUnits: sumProjectUnits(coloredProjects, entriesWithUnits),
         markers: compact([
           attendances.some(({ autoClosed }) => autoClosed) && 'needsReview',
           attendances.some(({ clockOutAt }) => clockOutAt === null) && 'clockedIn',
@@ -101,13 +113,18 @@ export const selectProjectsForDates = createSelector(
       monthEntries.some((entry) => entry.projectId === id && dates.includes(entry.date));
     const wasRunning = (project: Project): boolean =>
       dates.every((date) => project.startDate <= date && date <= getLastJournalDate(project, date));
+    const isWithinEndDate = ({ endDate }: Project): boolean =>
+      endDate === null || dates.every((date) => date <= endDate);
     const isCurrent = ({ id }: Project): boolean => id === currentProject?.id;
+    // Work often continues past the end date, but then the project is still Home's.
+    const isLikely = (project: Project): boolean =>
+      wasRunning(project) && (isWithinEndDate(project) || isCurrent(project));
 
     return orderBy(
       projects.filter(
         (project) => hasEntry(project) || wasRunning(project) || isActiveProject(project),
       ),
-      [hasEntry, wasRunning, isCurrent],
+      [hasEntry, isLikely, isCurrent],
       ['desc', 'desc', 'desc'],
     );
   },
