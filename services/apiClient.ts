@@ -14,6 +14,7 @@ export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   params?: object;
+  headers?: Record<string, string>;
   data?: object;
 }
 
@@ -71,7 +72,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   async function sendRequest(request: ApiRequest): Promise<ApiResponse> {
     try {
       const { signal } = abortController;
-      return await axiosInstance.request<unknown>({ ...request, headers: getHeaders(), signal });
+      const headers = { ...getHeaders(), ...request.headers };
+      return await axiosInstance.request<unknown>({ ...request, headers, signal });
     } catch (error) {
       throw new ConnectionError(`${request.method} ${request.url} got no response`, {
         cause: error,

@@ -6,12 +6,13 @@ import {
 
 import { noContentSchema, type ApiClient } from '@/services/apiClient';
 
+/** Resolves with null when the server has applied the request before. */
 export function putJournalEntry(
   apiClient: ApiClient,
   id: string,
   input: JournalEntryInput,
-): Promise<JournalEntry> {
-  return apiClient.request(journalEntrySchema, {
+): Promise<JournalEntry | null> {
+  return apiClient.request(journalEntrySchema.nullable(), {
     method: 'PUT',
     url: `/journal-entries/${id}`,
     data: input,

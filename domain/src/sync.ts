@@ -5,6 +5,15 @@ import { expenseSchema } from './expense.ts';
 import { journalEntrySchema } from './journalEntry.ts';
 import { paymentSchema } from './payment.ts';
 
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+export const idempotencyHeadersSchema = z.looseObject({
+  [IDEMPOTENCY_HEADER]: z
+    .string()
+    .regex(/^[\w:-]{1,64}$/)
+    .optional(),
+});
+
 export const syncQuerySchema = z.object({
   cursor: z
     .string()

@@ -42,7 +42,7 @@ const en = {
   already_member: 'Already a member of this team.',
   application_decided: 'This application has already been answered.',
   server_restored:
-    'The server was restored from a backup and differs from this phone. Retry to apply this change, or discard it to keep what the journal shows now.',
+    'The server was restored from a backup and differs from this phone. Retry to apply this change, or discard it to keep your records as they are now.',
   code_request_limit_reached: 'Too many codes were requested. Try again in an hour.',
   code_attempt_limit_reached: 'Too many wrong tries. Get a new code.',
   lookup_limit_reached: 'Too many wrong codes. Try again in an hour.',
@@ -93,7 +93,7 @@ const ko: typeof en = {
   already_member: '이미 이 팀의 팀원이에요.',
   application_decided: '이미 처리된 지원이에요.',
   server_restored:
-    '서버가 백업에서 복구되어 이 휴대폰의 기록과 달라요. 이 내용을 반영하려면 다시 시도하고, 지금 일지를 그대로 두려면 버려 주세요.',
+    '서버가 백업에서 복구되어 이 휴대폰의 기록과 달라요. 이 내용을 반영하려면 다시 보내고, 지금 기록을 그대로 두려면 지워 주세요.',
   code_request_limit_reached: '인증번호를 너무 많이 요청했어요. 1시간 뒤에 다시 시도해 주세요.',
   code_attempt_limit_reached: '여러 번 틀렸어요. 인증번호를 새로 받아 주세요.',
   lookup_limit_reached: '코드를 여러 번 틀렸어요. 1시간 뒤에 다시 시도해 주세요.',

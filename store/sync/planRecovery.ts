@@ -1,10 +1,12 @@
 // Compares a phone's records with those of a server that was restored from a backup.
 import { getAttendanceState, mergeAttendance } from '@harupum/domain/attendance';
+import type { ErrorBody } from '@harupum/domain/errors';
 import { projectFieldsSchema } from '@harupum/domain/project';
 import { isEqual, omit, pick, sortBy } from 'es-toolkit';
 
 import { getManualWorkUnits } from '@/store/journal/dayEdit';
 import { getAttendanceDayKey } from '@/store/journal/dayRecords';
+import type { QueueItemContent } from '@/store/sync/appendQueueItems';
 import type { Mutation } from '@/store/sync/mutations';
 import type { Records, ReplicatedRecords, ReplicatedResource } from '@/store/sync/records';
 
@@ -18,11 +20,10 @@ export interface RecoveryInput {
   deletedIds: Set<string>;
 }
 
-export interface RecoveryItem {
-  mutations: Mutation[];
-  /** True when the mutations delete a record or overwrite a later write, so the user decides. */
-  needsReview: boolean;
-}
+const REVIEW_FAILURE: ErrorBody = {
+  code: 'server_restored',
+  message: "The server was restored from a backup, and its record differs from this phone's",
+};
 
 interface RecordWriter<Item> {
   /** Returns no mutation when `stored` already contains `local`. */
@@ -93,44 +94,50 @@ function indexRecords<Resource extends ReplicatedResource>(
   );
 }
 
+/** An item that deletes a record or may overwrite a later write waits for the user's decision. */
+function createItem(mutations: Mutation[], needsReview: boolean): QueueItemContent {
+  return needsReview ? { mutations, failure: REVIEW_FAILURE } : { mutations };
+}
+
 function planResource<Resource extends ReplicatedResource>(
   resource: Resource,
   { localRecords, serverRecords, updatedIds, deletedIds }: RecoveryInput,
-): RecoveryItem[] {
+): QueueItemContent[] {
   const writer = WRITERS[resource];
   const localById = indexRecords(localRecords, resource);
   const storedById = indexRecords(serverRecords, resource);
   const saves = [...localById]
     .filter(([id]) => !deletedIds.has(id))
-    .map(([id, local]) => ({
-      mutations: writer.createSaves(local, storedById.get(id)),
-      needsReview: updatedIds.has(id),
-    }))
+    .map(([id, local]) =>
+      createItem(writer.createSaves(local, storedById.get(id)), updatedIds.has(id)),
+    )
     .filter(({ mutations }) => mutations.length > 0);
   const deletions = [...storedById]
     .filter(([id]) => !localById.has(id) && !updatedIds.has(id))
-    .map(([, stored]) => ({ mutations: [writer.createDeletion(stored)], needsReview: true }));
+    .map(([, stored]) => createItem([writer.createDeletion(stored)], true));
   return [...saves, ...deletions];
 }
 
-function planProjects({ userId, localRecords, serverRecords }: RecoveryInput): RecoveryItem[] {
-  const storedIds = new Set(serverRecords.projects.map(({ id }) => id));
-  return localRecords.projects
-    .filter(({ id, ownerId }) => ownerId === userId && !storedIds.has(id))
-    .map((project) => {
-      const payload = { id: project.id, input: projectFieldsSchema.parse(project) };
-      return { mutations: [{ type: 'saveProject', payload }], needsReview: false };
-    });
+/** A project has no version, so either side of a difference can be the later write. */
+function planProjects({ userId, localRecords, serverRecords }: RecoveryInput): QueueItemContent[] {
+  const ownProjects = localRecords.projects.filter(({ ownerId }) => ownerId === userId);
+  return ownProjects.flatMap((local) => {
+    const stored = serverRecords.projects.find(({ id }) => id === local.id);
+    const input = projectFieldsSchema.parse(local);
+    if (stored && isEqual(projectFieldsSchema.parse(stored), input)) return [];
+    const save: Mutation = { type: 'saveProject', payload: { id: local.id, input } };
+    return createItem([save], stored !== undefined);
+  });
 }
 
-function opensAttendance({ mutations }: RecoveryItem): boolean {
+function opensAttendance({ mutations }: QueueItemContent): boolean {
   return mutations.some(
     ({ type, payload }) => type === 'saveAttendance' && payload.input.clockOutAt === null,
   );
 }
 
 /** Returns the writes that the server has lost, in the order in which to send them. */
-export function planRecovery(input: RecoveryInput): RecoveryItem[] {
+export function planRecovery(input: RecoveryInput): QueueItemContent[] {
   const items = [
     ...planProjects(input),
     ...planResource('attendances', input),

@@ -1,23 +1,17 @@
-import type { ErrorBody } from '@harupum/domain/errors';
 import type { SyncPage } from '@harupum/domain/sync';
-import { isEqual, mapValues } from 'es-toolkit';
+import { differenceWith, isEqual, mapValues, pick } from 'es-toolkit';
 
 import type { ApiClient } from '@/services/apiClient';
 import { fetchSyncPage } from '@/services/syncService';
 import { requireUserId } from '@/store/session/sessionSelectors';
-import { appendQueueItem } from '@/store/sync/appendQueueItem';
+import { appendQueueItems } from '@/store/sync/appendQueueItems';
 import { applySyncPage } from '@/store/sync/applySyncPage';
 import { fetchLists } from '@/store/sync/fetchLists';
 import { createEmptyMonth, REPLICATED_RESOURCES } from '@/store/sync/monthRecords';
-import { planRecovery, type RecoveryItem } from '@/store/sync/planRecovery';
+import { planRecovery } from '@/store/sync/planRecovery';
 import type { Records } from '@/store/sync/records';
 import { selectFailedItems, selectRecords } from '@/store/sync/syncSelectors';
 import type { AppThunk } from '@/store/types';
-
-const REVIEW_FAILURE: ErrorBody = {
-  code: 'server_restored',
-  message: "The server was restored from a backup, and its record differs from this phone's",
-};
 
 async function fetchSyncPages(
   apiClient: ApiClient,
@@ -34,15 +28,6 @@ async function fetchSyncPages(
 
 function listRecordIds(page: SyncPage): string[] {
   return REPLICATED_RESOURCES.flatMap((resource) => page[resource].map(({ id }) => id));
-}
-
-function queueRecoveryItem({ mutations, needsReview }: RecoveryItem): AppThunk {
-  return async (dispatch, getState) => {
-    if (!needsReview) return dispatch(appendQueueItem({ mutations }));
-    // An interrupted recovery may have listed the item already.
-    if (selectFailedItems(getState()).some((item) => isEqual(item.mutations, mutations))) return;
-    await dispatch(appendQueueItem({ mutations, failure: REVIEW_FAILURE }));
-  };
 }
 
 /**
@@ -66,7 +51,11 @@ export function queueLostWrites(): AppThunk<Promise<{ records: Records; cursor: 
       updatedIds: new Set(laterPages.flatMap(listRecordIds)),
       deletedIds: new Set(laterPages.flatMap((page) => page.deletedIds)),
     });
-    for (const item of items) await dispatch(queueRecoveryItem(item));
+    // An interrupted recovery may have listed some of the items for review already.
+    const listedItems = selectFailedItems(getState()).map((item) =>
+      pick(item, ['mutations', 'failure']),
+    );
+    await dispatch(appendQueueItems(differenceWith(items, listedItems, isEqual)));
     return { records: serverRecords, cursor };
   };
 }

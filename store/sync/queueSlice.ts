@@ -6,6 +6,8 @@ import type { Mutation } from '@/store/sync/mutations';
 
 /** One user action. Each of its mutations is one request. */
 export interface QueueItem {
+  /** Unique across phones, unlike `sequence`. */
+  id: string;
   sequence: number;
   createdAt: string;
   mutations: Mutation[];

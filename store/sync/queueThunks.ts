@@ -1,4 +1,4 @@
-import { appendQueueItem } from '@/store/sync/appendQueueItem';
+import { appendQueueItems } from '@/store/sync/appendQueueItems';
 import type { Mutation } from '@/store/sync/mutations';
 import type { FailedItem } from '@/store/sync/queueSlice';
 import { removeQueueItems } from '@/store/sync/removeQueueItems';
@@ -12,7 +12,7 @@ import type { AppThunk } from '@/store/types';
 export function enqueueMutations(mutations: Mutation[]): AppThunk {
   return async (dispatch) => {
     if (mutations.length === 0) return;
-    await dispatch(appendQueueItem({ mutations }));
+    await dispatch(appendQueueItems([{ mutations }]));
     void dispatch(runSync());
   };
 }

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@harupum/domain/errors';
+import { IDEMPOTENCY_HEADER } from '@harupum/domain/sync';
 
 import type { ApiClient } from '@/services/apiClient';
 import { isPermanentError } from '@/services/apiErrors';
@@ -10,10 +11,22 @@ import { removeQueueItems } from '@/store/sync/removeQueueItems';
 import { selectFailedItems, selectPendingItems } from '@/store/sync/syncSelectors';
 import type { AppThunk } from '@/store/types';
 
+/** The server applies a key once, so a repeated request cannot undo another phone's later write. */
+function addIdempotencyKey(apiClient: ApiClient, key: string): ApiClient {
+  const headers = { [IDEMPOTENCY_HEADER]: key };
+  return {
+    ...apiClient,
+    request: (responseSchema, request) =>
+      apiClient.request(responseSchema, { ...request, headers }),
+  };
+}
+
 /** Resolves with the server's rejection, or null on success. Rejects when a retry may succeed. */
 async function sendItem(apiClient: ApiClient, item: QueueItem): Promise<ErrorBody | null> {
   try {
-    for (const mutation of item.mutations) await sendMutation(apiClient, mutation);
+    for (const [index, mutation] of item.mutations.entries()) {
+      await sendMutation(addIdempotencyKey(apiClient, `${item.id}:${index}`), mutation);
+    }
     return null;
   } catch (error) {
     if (isPermanentError(error)) return error.body;

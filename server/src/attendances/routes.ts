@@ -1,9 +1,11 @@
 import { attendanceInputSchema, attendanceSchema } from '@harupum/domain/attendance';
 import { idParamsSchema } from '@harupum/domain/fields';
 import { createPageSchema, dateRangeQuerySchema } from '@harupum/domain/lists';
+import { IDEMPOTENCY_HEADER, idempotencyHeadersSchema } from '@harupum/domain/sync';
 
 import type { App, ServerContext } from '../context.ts';
 import { noContentSchema } from '../http/responses.ts';
+import { runIdempotentWrite } from '../sync/idempotentWrite.ts';
 import { runSyncWrite } from '../sync/syncWrite.ts';
 import { listAttendances } from './queries.ts';
 import { deleteAttendance, saveAttendance } from './writes.ts';
@@ -27,12 +29,15 @@ export function registerAttendanceRoutes(app: App, context: ServerContext): void
       schema: {
         summary: 'Create an attendance, or merge a version of it into the stored one',
         params: idParamsSchema,
+        headers: idempotencyHeadersSchema,
         body: attendanceInputSchema,
         response: { 200: attendanceSchema, 204: noContentSchema },
       },
     },
-    async ({ userId, params, body }, reply) => {
-      const attendance = await runSyncWrite(context, userId, (write) =>
+    async ({ userId, params, headers, body }, reply) => {
+      // Taps merge to the same result in any order, so a clock-in need not store its key.
+      const key = body.source === 'manual' ? headers[IDEMPOTENCY_HEADER] : undefined;
+      const attendance = await runIdempotentWrite(context, { userId, key }, (write) =>
         saveAttendance(write, params.id, body),
       );
       return attendance ?? reply.code(204).send();

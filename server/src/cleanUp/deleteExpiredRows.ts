@@ -6,6 +6,7 @@ import type { Queryable } from '../database/database.ts';
 import { invites } from '../invites/table.ts';
 import { linkCodes } from '../linkCodes/table.ts';
 import { rateLimitAttempts } from '../rateLimits/table.ts';
+import { idempotencyKeys } from '../sync/table.ts';
 
 // While its row is retained, a code is reported as expired instead of unknown.
 const EXPIRING_TABLES = [
@@ -13,6 +14,7 @@ const EXPIRING_TABLES = [
   { table: invites, retentionDays: 30 },
   { table: linkCodes, retentionDays: 0 },
   { table: rateLimitAttempts, retentionDays: 0 },
+  { table: idempotencyKeys, retentionDays: 0 },
 ];
 
 export async function deleteExpiredRows(database: Queryable, now: Date): Promise<void> {

@@ -20,11 +20,16 @@ test('an after-commit callback sees the committed data', async () => {
   const user = await createTestUser();
   const versions = [];
 
-  await runSyncWrite(context, user.id, async ({ transaction }) => {
-    transaction.afterCommit(async () => versions.push(await getSyncVersion(database, user.id)));
-  });
+  const writtenVersion = await runSyncWrite(
+    context,
+    user.id,
+    async ({ transaction, syncVersion }) => {
+      transaction.afterCommit(async () => versions.push(await getSyncVersion(database, user.id)));
+      return syncVersion;
+    },
+  );
 
-  assert.deepEqual(versions, [1]);
+  assert.deepEqual(versions, [writtenVersion]);
 });
 
 test("a rolled-back transaction's callback does not run, also after the connection's next commit", async () => {

@@ -1,9 +1,11 @@
 import { idParamsSchema } from '@harupum/domain/fields';
 import { journalEntryInputSchema, journalEntrySchema } from '@harupum/domain/journalEntry';
 import { createPageSchema, dateRangeQuerySchema } from '@harupum/domain/lists';
+import { IDEMPOTENCY_HEADER, idempotencyHeadersSchema } from '@harupum/domain/sync';
 
 import type { App, ServerContext } from '../context.ts';
 import { noContentSchema } from '../http/responses.ts';
+import { runIdempotentWrite } from '../sync/idempotentWrite.ts';
 import { runSyncWrite } from '../sync/syncWrite.ts';
 import { moveEntry } from './moveEntry.ts';
 import { listEntries } from './queries.ts';
@@ -28,12 +30,18 @@ export function registerJournalEntryRoutes(app: App, context: ServerContext): vo
       schema: {
         summary: 'Create a journal entry, or update the given fields',
         params: idParamsSchema,
+        headers: idempotencyHeadersSchema,
         body: journalEntryInputSchema,
-        response: { 200: journalEntrySchema },
+        response: { 200: journalEntrySchema, 204: noContentSchema },
       },
     },
-    ({ userId, params, body }) =>
-      runSyncWrite(context, userId, (write) => saveEntry(write, params.id, body)),
+    async ({ userId, params, headers, body }, reply) => {
+      const key = headers[IDEMPOTENCY_HEADER];
+      const entry = await runIdempotentWrite(context, { userId, key }, (write) =>
+        saveEntry(write, params.id, body),
+      );
+      return entry ?? reply.code(204).send();
+    },
   );
 
   app.post(
@@ -56,11 +64,13 @@ export function registerJournalEntryRoutes(app: App, context: ServerContext): vo
       schema: {
         summary: 'Delete a journal entry, or reset it while it has other records',
         params: idParamsSchema,
+        headers: idempotencyHeadersSchema,
         response: { 204: noContentSchema },
       },
     },
-    async ({ userId, params }, reply) => {
-      await runSyncWrite(context, userId, (write) => deleteEntry(write, params.id));
+    async ({ userId, params, headers }, reply) => {
+      const key = headers[IDEMPOTENCY_HEADER];
+      await runIdempotentWrite(context, { userId, key }, (write) => deleteEntry(write, params.id));
       return reply.code(204).send();
     },
   );

@@ -1,10 +1,11 @@
 import { idParamsSchema } from '@harupum/domain/fields';
 import { createPageSchema } from '@harupum/domain/lists';
 import { projectInputSchema, projectSchema } from '@harupum/domain/project';
+import { IDEMPOTENCY_HEADER, idempotencyHeadersSchema } from '@harupum/domain/sync';
 
 import type { App, ServerContext } from '../context.ts';
-import { runTransaction } from '../database/transaction.ts';
 import { noContentSchema } from '../http/responses.ts';
+import { runIdempotentWrite } from '../sync/idempotentWrite.ts';
 import { runSyncWrite } from '../sync/syncWrite.ts';
 import { deleteProject } from './deleteProject.ts';
 import { listProjects } from './queries.ts';
@@ -32,13 +33,15 @@ export function registerProjectRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Create or update a project',
         params: idParamsSchema,
+        headers: idempotencyHeadersSchema,
         body: projectInputSchema,
         response: { 200: projectSchema, 204: noContentSchema },
       },
     },
-    async ({ userId, params, body }, reply) => {
-      const project = await runTransaction(context, (transaction) =>
-        saveProject(transaction, { projectId: params.id, userId }, body, context.timeSource.now()),
+    async ({ userId, params, headers, body }, reply) => {
+      const key = headers[IDEMPOTENCY_HEADER];
+      const project = await runIdempotentWrite(context, { userId, key }, (write) =>
+        saveProject(write, params.id, body),
       );
       return project ?? reply.code(204).send();
     },

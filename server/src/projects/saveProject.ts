@@ -9,11 +9,10 @@ import { DomainError } from '@harupum/domain/errors';
 import { isEqual } from 'es-toolkit';
 
 import { requireAction, requireProjectAccess } from '../access/projectAccess.ts';
-import { lockUser } from '../account/queries.ts';
-import type { Transaction } from '../database/transaction.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
+import type { SyncWrite } from '../sync/syncWrite.ts';
 import { hasTombstone } from '../sync/tombstones.ts';
-import { insertProject, lockProject, type MembershipKey, updateProject } from './queries.ts';
+import { insertProject, lockProject, updateProject } from './queries.ts';
 
 function requireAllowedChange(stored: Project, fields: ProjectFields): void {
   if (stored.type === 'team' && fields.type === 'personal') {
@@ -26,15 +25,13 @@ function requireAllowedChange(stored: Project, fields: ProjectFields): void {
 
 /** Creates or updates a project. Returns undefined when the user has deleted it. */
 export async function saveProject(
-  transaction: Transaction,
-  key: MembershipKey,
+  write: SyncWrite,
+  projectId: string,
   input: ProjectInput,
-  now: Date,
 ): Promise<Project | undefined> {
-  const { projectId, userId } = key;
-  // A new project has no row to lock, so the user's row serializes repeats of its creation.
-  await lockUser(transaction, userId);
-  if (await hasTombstone({ transaction, userId }, projectId)) return undefined;
+  const { transaction, userId, now } = write;
+  const key = { projectId, userId };
+  if (await hasTombstone(write, projectId)) return undefined;
 
   const isStored = await lockProject(transaction, projectId);
   const stored = isStored

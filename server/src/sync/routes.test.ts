@@ -168,6 +168,16 @@ test('GET /sync sets isCursorUnknown for a cursor that it did not issue', async 
   assert.equal(page.isCursorUnknown, true);
 });
 
+test('GET /sync omits isCursorUnknown for a cursor that it issued before a later write', async () => {
+  const worker = await createTestWorker();
+  const { cursor } = await pullChanges(worker.user);
+  await createTestEntry(worker);
+
+  const page = await pullChanges(worker.user, cursor);
+
+  assert.equal(page.isCursorUnknown, undefined);
+});
+
 test('GET /sync returns 422 for a malformed cursor', async () => {
   const user = await createTestUser();
 

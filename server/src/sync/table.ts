@@ -1,6 +1,7 @@
-import { bigint, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../account/table.ts';
+import { isoTimestamp } from '../database/columns.ts';
 
 /** The columns of every table that `GET /sync` replicates. */
 export const replicatedColumns = {
@@ -37,4 +38,20 @@ export const syncCursors = pgTable(
     syncVersion: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.syncVersion] })],
+);
+
+/** The `Idempotency-Key` header of each committed write. */
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    key: text().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index('idempotency_keys_expiry_index').on(table.expiresAt),
+  ],
 );
