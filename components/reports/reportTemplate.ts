@@ -2,7 +2,10 @@ import { colors } from '@/constants/theme';
 
 // The print WebView cannot load the app's fonts; these are the Korean fonts of iOS and Android.
 const STYLES = `
-  @page { margin: 10mm; }
+  @page {
+    margin: 10mm;
+    @bottom-center { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; }
+  }
   * { box-sizing: border-box; margin: 0; }
   body {
     color: ${colors.text};

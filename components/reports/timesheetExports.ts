@@ -84,7 +84,7 @@ export function createTimesheetReport(source: ProjectTimesheet, locale: ReportLo
     table: {
       columns: [
         { heading: t('name'), align: 'left', widthMm: 28 },
-        { heading: t('trade'), align: 'left', widthMm: 16 },
+        { heading: t('trade'), align: 'left', widthMm: 21 },
         ...dateColumns,
         { heading: t('workUnits'), align: 'center', widthMm: 11 },
         { heading: t('daysWorked'), align: 'center', widthMm: 11 },
