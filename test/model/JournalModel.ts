@@ -19,7 +19,7 @@ export class Field<Value> {
     this.writes = [...concurrentWrites, { value, phone }];
   }
 
-  markSent(phone: object): void {
+  markCommitted(phone: object): void {
     for (const write of this.writes) if (write.phone === phone) write.phone = null;
   }
 }
@@ -113,9 +113,9 @@ export class JournalModel {
     return day;
   }
 
-  /** Call when `phone` displays no unsent item. */
-  markSent(phone: object): void {
-    for (const field of this.fields) field.markSent(phone);
+  /** Call when the server has committed every write of `phone`. */
+  markCommitted(phone: object): void {
+    for (const field of this.fields) field.markCommitted(phone);
   }
 
   private createField<Value>(initialValue: Value): Field<Value> {

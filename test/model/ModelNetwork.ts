@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { IDEMPOTENCY_HEADER } from '@harupum/domain/sync';
 import axios, { type InternalAxiosRequestConfig } from 'axios';
 
 import { server } from './modelServer';
@@ -39,7 +40,9 @@ async function forwardRequest(config: InternalAxiosRequestConfig) {
 
 /** One phone's network, as an axios adapter. It uses no socket, so a sequence is reproducible. */
 export class ModelNetwork {
-  isOnline = true;
+  signal: 'full' | 'uplinkOnly' | 'none' = 'full';
+  /** The idempotency keys of the requests that the server has committed. */
+  readonly committedKeys = new Set<string>();
   private faults: Fault[] = [];
   private release = Promise.withResolvers<void>();
 
@@ -57,7 +60,7 @@ export class ModelNetwork {
   }
 
   async sendRequest(config: InternalAxiosRequestConfig) {
-    if (!this.isOnline) throw new Error('The phone is offline');
+    if (this.signal === 'none') throw new Error('The phone is offline');
     const faultType = this.takeFault(config);
     if (faultType === 'captivePortal') return { status: 200, data: '<h1>Wi-Fi login</h1>' };
     if (faultType === 'status503') {
@@ -65,7 +68,10 @@ export class ModelNetwork {
     }
 
     const response = await forwardRequest(config);
-    if (faultType === 'lostResponse') throw new Error('The response was lost after the commit');
+    if (response.status < 300) this.committedKeys.add(config.headers[IDEMPOTENCY_HEADER]);
+    if (faultType === 'lostResponse' || this.signal === 'uplinkOnly') {
+      throw new Error('The response was lost after the commit');
+    }
     if (faultType === 'heldResponse') await this.release.promise;
     return response;
   }

@@ -6,12 +6,11 @@ import { restoreSession, startSession } from '@/store/session/sessionThunks';
 import type { ReplicatedResource } from '@/store/sync/records';
 import { retryFailedItem } from '@/store/sync/queueThunks';
 import { runSync } from '@/store/sync/runSync';
-import { selectFailedItems, selectPendingCount, selectMonths } from '@/store/sync/syncSelectors';
+import { selectFailedItems, selectMonths, selectPendingItems } from '@/store/sync/syncSelectors';
 import type { AppStore, AppThunk } from '@/store/types';
 import { FakeDisk } from '@/test/fakes/FakeDisk';
 import { FakeFileStore } from '@/test/fakes/FakeFileStore';
 import { FakeKeyValueStore } from '@/test/fakes/FakeKeyValueStore';
-import { FakeTokenStore } from '@/test/fakes/FakeTokenStore';
 
 import { ModelNetwork, waitUntilIdle } from './ModelNetwork';
 import { createUserSession, timeSource } from './modelServer';
@@ -39,7 +38,6 @@ class CrashDetectingStore extends FakeKeyValueStore {
 export class ModelPhone {
   readonly network = new ModelNetwork();
   readonly keyValueStore = new CrashDetectingStore();
-  private readonly tokenStore = new FakeTokenStore();
   private store = this.createStore();
 
   constructor(readonly identifier: string) {}
@@ -52,8 +50,11 @@ export class ModelPhone {
     return selectFailedItems(this.state);
   }
 
-  get hasUnsentItems(): boolean {
-    return selectPendingCount(this.state) > 0;
+  /** A write whose response was lost is committed, although the phone will send it again. */
+  get hasUncommittedWrites(): boolean {
+    return selectPendingItems(this.state).some(
+      ({ id, mutations }) => !this.network.committedKeys.has(`${id}:${mutations.length - 1}`),
+    );
   }
 
   /** Returns the records that the screens display. */
@@ -91,7 +92,7 @@ export class ModelPhone {
 
   /** Ends every fault, and signs in when the token has expired. */
   async recoverAndSync(): Promise<void> {
-    this.network.isOnline = true;
+    this.network.signal = 'full';
     this.network.removeFaults();
     this.keyValueStore.resumeWrites();
     await this.runSync();
@@ -118,7 +119,12 @@ export class ModelPhone {
     axios.defaults.adapter = (config) => this.network.sendRequest(config);
     const deviceServices = {
       keyValueStore: this.keyValueStore,
-      tokenStore: this.tokenStore,
+      // In the same store, so that the app can also end between a token write and another write.
+      tokenStore: {
+        readToken: () => this.keyValueStore.getItem('token'),
+        writeToken: (token: string) => this.keyValueStore.setItem('token', token),
+        deleteToken: () => this.keyValueStore.removeItems(['token']),
+      },
       fileStore: new FakeFileStore(new FakeDisk()),
       createId: () => crypto.randomUUID(),
       getLanguageCode: () => 'en',

@@ -12,11 +12,15 @@ import { chooseItem, type Steps } from './stepContext';
 
 export const environmentSteps: Steps = {
   async goOffline({ phone }) {
-    phone.network.isOnline = false;
+    phone.network.signal = 'none';
+  },
+
+  async loseEveryResponse({ phone }) {
+    phone.network.signal = 'uplinkOnly';
   },
 
   async reconnectAndSync({ phone }) {
-    phone.network.isOnline = true;
+    phone.network.signal = 'full';
     if (phone.state.session.token === null) await phone.signIn();
     await phone.runSync();
   },
@@ -53,12 +57,15 @@ export const environmentSteps: Steps = {
 
   retryFailedItems: ({ phone }) => phone.retryFailedItems(),
 
-  async signInAsOtherUser({ phone }) {
-    phone.keyValueStore.resumeWrites();
+  async signInAsOtherUser({ scenario, phone, choice }) {
+    phone.keyValueStore.stopWritesAfter(choice % 7);
     await phone.signIn(`other-${phone.identifier}`);
+    phone.keyValueStore.resumeWrites();
     await phone.runSync();
-    const records = REPLICATED_RESOURCES.flatMap((resource) => phone.listRecords(resource));
-    assert.deepEqual([...records, ...phone.failedItems], []);
+    if (phone.state.session.userId !== scenario.userId) {
+      const records = REPLICATED_RESOURCES.flatMap((resource) => phone.listRecords(resource));
+      assert.deepEqual([...records, ...phone.failedItems], []);
+    }
     await phone.signIn();
     await phone.runSync();
   },

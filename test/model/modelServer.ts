@@ -17,6 +17,7 @@ const USER_COLUMNS_BY_TABLE = {
   payments: 'user_id',
   tombstones: 'user_id',
   sync_cursors: 'user_id',
+  idempotency_keys: 'user_id',
 };
 
 export const timeSource = new FakeTimeSource();

@@ -24,7 +24,7 @@ export async function createScenario() {
   const identifier = `${crypto.randomUUID()}@example.com`;
   const phones = [new ModelPhone(identifier), new ModelPhone(identifier)];
   for (const phone of phones) await phone.signIn();
-  phones[0].network.isOnline = false;
+  phones[0].network.signal = 'none';
   const projects = [
     await createProject(phones[0], 180_000),
     await createProject(phones[0], 210_000),
@@ -55,7 +55,7 @@ export async function assertConverged(phones: ModelPhone[]) {
   };
   for (const phone of phones) {
     assertDisplayed(phone);
-    phone.network.isOnline = false;
+    phone.network.signal = 'none';
     await phone.restartApp();
     // Offline, a sync only loads the stored history.
     await phone.runSync();

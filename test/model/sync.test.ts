@@ -28,7 +28,8 @@ const STEP_WEIGHTS = {
   deleteEntry: 2,
   addExpense: 3,
   editExpense: 2,
-  goOffline: 4,
+  goOffline: 3,
+  loseEveryResponse: 3,
   reconnectAndSync: 7,
   addNetworkFault: 5,
   scheduleCrash: 4,
@@ -51,7 +52,7 @@ async function runSteps(scenario: Scenario, steps): Promise<void> {
   for (const [index, [name, { phoneIndex, choice }]] of steps.entries()) {
     const uniqueKrw = (index + 1) * 1000;
     await STEPS[name]({ scenario, model, projects, phone: phones[phoneIndex], choice, uniqueKrw });
-    for (const phone of phones) if (!phone.hasUnsentItems) model.markSent(phone);
+    for (const phone of phones) if (!phone.hasUncommittedWrites) model.markCommitted(phone);
   }
 }
 
