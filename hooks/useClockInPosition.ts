@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { toast } from 'sonner-native';
 
-import { useDeviceServices } from '@/contexts/DeviceServicesContext';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { recordClockInPosition } from '@/store/attendance/attendanceThunks';
-import { selectPreferences } from '@/store/preferences/preferencesSelectors';
-import { savePreferences } from '@/store/preferences/preferencesThunks';
+import { needsLocationExplanation, savePreferences } from '@/store/preferences/preferencesThunks';
 
 interface ClockInPosition {
   /** The attendances whose position is still being requested. */
@@ -19,9 +17,7 @@ interface ClockInPosition {
 /** Adds the position to a stored clock-in. The first time, an explanation precedes the request. */
 export function useClockInPosition(): ClockInPosition {
   const dispatch = useAppDispatch();
-  const { location } = useDeviceServices();
   const getErrorMessage = useErrorMessage();
-  const { isLocationExplained } = useAppSelector(selectPreferences);
   const [locatingIds, setLocatingIds] = useState<string[]>([]);
   const [deferredAttendanceId, setDeferredAttendanceId] = useState<string | null>(null);
 
@@ -37,9 +33,7 @@ export function useClockInPosition(): ClockInPosition {
   }
 
   async function recordOrDeferPosition(attendanceId: string): Promise<void> {
-    const needsExplanation =
-      !isLocationExplained && (await location.getPermission()) === 'undetermined';
-    if (needsExplanation) setDeferredAttendanceId(attendanceId);
+    if (await dispatch(needsLocationExplanation())) setDeferredAttendanceId(attendanceId);
     else await dispatch(recordClockInPosition(attendanceId));
   }
 

@@ -1,12 +1,15 @@
-import { MS_PER_HOUR } from '@harupum/domain/time';
+import { addMilliseconds, MS_PER_HOUR } from '@harupum/domain/time';
+import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { selectAccount } from '@/store/account/accountSelectors';
 import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
+import { selectPreferences } from '@/store/preferences/preferencesSelectors';
+import { needsLocationExplanation } from '@/store/preferences/preferencesThunks';
 import type { RootState } from '@/store/types';
 
 export const REMINDER_DELAY_HOURS = 11;
@@ -16,9 +19,7 @@ const REMINDER_ID = 'clock-out';
 function selectReminderTimestamp(state: RootState): string | null {
   const attendance = selectOpenAttendance(state);
   if (!attendance || !selectAccount(state)?.notificationSettings.clockOutReminder) return null;
-  return new Date(
-    Date.parse(attendance.clockInAt) + REMINDER_DELAY_HOURS * MS_PER_HOUR,
-  ).toISOString();
+  return addMilliseconds(attendance.clockInAt, REMINDER_DELAY_HOURS * MS_PER_HOUR);
 }
 
 /**
@@ -27,16 +28,21 @@ function selectReminderTimestamp(state: RootState): string | null {
  */
 export function useClockOutReminder(): void {
   const { t } = useTranslation('settings');
+  const dispatch = useAppDispatch();
   const { notifications } = useDeviceServices();
   const { permission, requestPermissionOnce } = useNotificationPermission();
   const triggerAt = useAppSelector(selectReminderTimestamp);
-  const handleReminderNeeded = useEffectEvent(requestPermissionOnce);
+  const { isLocationExplained } = useAppSelector(selectPreferences);
   const title = t('reminder.title');
   const body = t('reminder.body', { hours: REMINDER_DELAY_HOURS });
 
+  // At the first clock-in, this prompt must not cover the explanation of the location prompt.
+  const handleReminderNeeded = useEffectEvent(async () => {
+    if (!(await dispatch(needsLocationExplanation()))) requestPermissionOnce();
+  });
   useEffect(() => {
-    if (triggerAt !== null) handleReminderNeeded();
-  }, [triggerAt]);
+    if (triggerAt !== null) handleReminderNeeded().catch(noop);
+  }, [triggerAt, isLocationExplained]);
 
   // `permission` is a dependency because iOS can refuse a reminder until it is granted.
   useEffect(() => {

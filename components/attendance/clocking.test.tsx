@@ -145,6 +145,20 @@ describe('location permission', () => {
     expect(await screen.findByText('On site')).toBeOnTheScreen();
   });
 
+  test('asks for notifications only after the explanation is answered', async () => {
+    const phone = await renderApp({ phone: await createPhone() });
+    const { notifications } = phone.deviceServices;
+    notifications.permission = 'undetermined';
+    Object.assign(phone.deviceServices.location, location);
+
+    await pressButton('Clock In');
+    await screen.findByText(/checks your location once/);
+    expect(notifications.promptCount).toBe(0);
+
+    await pressButton('Continue');
+    await waitFor(() => expect(notifications.promptCount).toBe(1));
+  });
+
   test('stays clocked in when the user declines', async () => {
     await renderAndClockIn({ location });
 

@@ -8,3 +8,10 @@ export function savePreferences(changes: Partial<Preferences>): AppThunk {
     await getUserStorage(getState(), dependencies).preferences.writeValue(getState().preferences);
   };
 }
+
+/** Resolves to true until the user has answered the explanation or the location prompt. */
+export function needsLocationExplanation(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, getState, { deviceServices: { location } }) =>
+    !getState().preferences.isLocationExplained &&
+    (await location.getPermission()) === 'undetermined';
+}
