@@ -1,6 +1,6 @@
 import { profileSchema } from '@harupum/domain/account';
 import { FormikProvider } from 'formik';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { suggestTrades } from '@/components/auth/suggestTrades';
@@ -15,6 +15,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { selectAccount } from '@/store/account/accountSelectors';
 import { saveAccount } from '@/store/account/accountThunks';
+import { getChangedFields } from '@/utils/getChangedFields';
 
 interface ProfileFormProps {
   title: string;
@@ -38,12 +39,13 @@ export function ProfileForm({
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const account = useAppSelector(selectAccount);
+  const [initialValues] = useState({ name: account?.name ?? '', trade: account?.trade ?? '' });
 
   const form = useSchemaForm({
     schema: profileSchema,
-    initialValues: { name: account?.name ?? '', trade: account?.trade ?? '' },
+    initialValues,
     onSubmit: async (profile) => {
-      await dispatch(saveAccount(profile));
+      await dispatch(saveAccount(getChangedFields(initialValues, profile)));
       onSaved?.();
     },
   });

@@ -62,6 +62,17 @@ test('sends a profile that was edited offline', async () => {
   expect(await sendAccountChanges(phone)).toEqual({ name: '박영수', trade: 'Tiling' });
 });
 
+test('sends only the changed field of the profile', async () => {
+  const phone = await openSettingsOffline();
+  await pressButton('Edit profile');
+
+  await enterText('Name', '박영수');
+  await pressButton('Save');
+
+  await screen.findByText('박영수');
+  expect(await sendAccountChanges(phone)).toEqual({ name: '박영수' });
+});
+
 describe('language', () => {
   test('is kept after a restart', async () => {
     const phone = await openSettingsOffline();
