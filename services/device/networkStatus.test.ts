@@ -18,8 +18,8 @@ function collectStatuses(states) {
   return statuses;
 }
 
-test('checks reachability against the API', () => {
-  createNativeNetworkStatus(API_URL);
+test.each([API_URL, `${API_URL}/`])('checks reachability against the API at %s', (apiUrl) => {
+  createNativeNetworkStatus(apiUrl);
 
   expect(NetInfo.configure).toHaveBeenCalledWith({
     reachabilityUrl: 'https://api.example.com/health',

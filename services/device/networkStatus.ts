@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { trimEnd } from 'es-toolkit';
 
 export interface NetworkStatus {
   /** Calls `listener` once the status is known and on each change. Returns the unsubscriber. */
@@ -9,7 +10,7 @@ export interface NetworkStatus {
 export function createNativeNetworkStatus(apiUrl: string): NetworkStatus {
   // The default reachabilityUrl is a Google server.
   NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityUrl: `${trimEnd(apiUrl, '/')}/health`,
     reachabilityTest: async (response) => response.status === 204,
     useNativeReachability: false,
   });
