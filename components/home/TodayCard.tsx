@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
+import { getEntryHref } from '@/components/journal/getEntryHref';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
@@ -38,9 +39,7 @@ export function TodayCard({ project, today }: { project: Project; today: string 
           units: formatUnits(entry.workUnits),
           pay: formatMoney(entry.payKrw),
         })}
-        onPress={() =>
-          router.push({ pathname: '/entry', params: { projectId: project.id, date: today } })
-        }
+        onPress={() => router.push(getEntryHref(entry))}
       />
     </Card>
   );

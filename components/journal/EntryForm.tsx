@@ -1,25 +1,24 @@
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { DiscardChangesGuard } from '@/components/common/form/DiscardChangesGuard';
 import { TextField } from '@/components/common/form/TextField';
 import { Screen } from '@/components/common/Screen';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { EntryDaySection } from '@/components/journal/EntryDaySection';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { EntryDateSection } from '@/components/journal/EntryDateSection';
 import { EntryExpensesSection } from '@/components/journal/EntryExpensesSection';
-import { PhotosField } from '@/components/photos/PhotosField';
 import { EntryFooter } from '@/components/journal/EntryFooter';
 import { EntryPaySection } from '@/components/journal/EntryPaySection';
 import { EntryTimesSection } from '@/components/journal/EntryTimesSection';
 import { getEntryHref } from '@/components/journal/getEntryHref';
 import { useEntryForm, type EntryFormOptions } from '@/components/journal/useEntryForm';
+import { PhotosField } from '@/components/photos/PhotosField';
 
 export function EntryForm(props: EntryFormOptions) {
   const { t } = useTranslation('journal');
@@ -37,7 +36,6 @@ export function EntryForm(props: EntryFormOptions) {
     closeDraft,
     deleteEntry,
   } = useEntryForm(props);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isNew = originalDay.entry === undefined;
   const openConflictingEntry = (): void => router.replace(getEntryHref(form.values));
 
@@ -97,22 +95,13 @@ export function EntryForm(props: EntryFormOptions) {
           </>
         )}
         {!isNew && (
-          <Button
-            variant="dangerTinted"
-            icon="trash-outline"
+          <DeleteButton
             label={t('delete.action')}
-            onPress={() => setIsConfirmingDelete(true)}
+            title={t('delete.title')}
+            message={t('delete.message')}
+            onConfirm={deleteEntry}
           />
         )}
-        <ConfirmSheet
-          visible={isConfirmingDelete}
-          title={t('delete.title')}
-          message={t('delete.message')}
-          confirmLabel={t('delete.confirm')}
-          destructive
-          onConfirm={deleteEntry}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
         <DiscardChangesGuard hasChanges={hasUnsavedEdits} onDiscard={() => void closeDraft()} />
       </Screen>
     </FormikProvider>

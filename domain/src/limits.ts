@@ -1,5 +1,5 @@
 const BYTES_PER_KB = 1024;
-const BYTES_PER_MB = 1024 * BYTES_PER_KB;
+export const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 
 /** Names, titles and trades. */
 export const MAX_SHORT_TEXT_LENGTH = 60;

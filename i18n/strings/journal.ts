@@ -50,7 +50,6 @@ const en = {
     action: 'Delete entry',
     title: 'Delete this entry?',
     message: "Its work units, hours, expenses, photos and notes are deleted. This can't be undone.",
-    confirm: 'Delete',
     done: 'Entry deleted',
   },
 };
@@ -107,7 +106,6 @@ const ko: typeof en = {
     action: '작업일지 삭제',
     title: '이 작업일지를 삭제할까요?',
     message: '이 날의 공수, 근무 시간, 경비, 사진, 메모가 모두 지워져요. 되돌릴 수 없어요.',
-    confirm: '삭제',
     done: '작업일지를 삭제했어요',
   },
 };

@@ -1,9 +1,9 @@
 import type { ProjectFields, ProjectInput } from '@harupum/domain/project';
-import { pickBy } from 'es-toolkit';
 
-/** Returns the `edited` fields that differ, so that another phone's edits to the rest survive. */
+import { getChangedFields } from '@/utils/getChangedFields';
+
 export function getProjectChanges(original: ProjectFields, edited: ProjectInput): ProjectInput {
-  const changes = pickBy(edited, (value, fieldName) => value !== original[fieldName]);
+  const changes = getChangedFields(original, edited);
   // One coordinate alone could combine with another phone's into a point that nobody chose.
   const hasSitePointChanged = 'siteLat' in changes || 'siteLng' in changes;
   return hasSitePointChanged

@@ -1,4 +1,4 @@
-import type { Project } from '@harupum/domain/project';
+import { getArchivedAt, type Project } from '@harupum/domain/project';
 import { and, eq } from 'drizzle-orm';
 
 import type { FileStorage } from '../files/FileStorage.ts';
@@ -16,7 +16,7 @@ async function archiveLinkedProject(
   { transaction, now }: SyncWrite,
   project: Project,
 ): Promise<void> {
-  const archivedAt = project.archivedAt ?? now.toISOString();
+  const archivedAt = getArchivedAt('archived', project.archivedAt, now.toISOString());
   await updateProject(transaction, project.id, { status: 'archived', archivedAt });
   await transaction.delete(invites).where(eq(invites.projectId, project.id));
   await transaction.delete(listings).where(eq(listings.projectId, project.id));

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { DomainError, type ErrorCode } from '@harupum/domain/errors';
+import { BYTES_PER_MB } from '@harupum/domain/limits';
 import { mapValues } from 'es-toolkit';
 import type { FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
@@ -11,8 +12,6 @@ declare module 'fastify' {
     uploadDirectory: string;
   }
 }
-
-const BYTES_PER_MB = 1024 * 1024;
 
 /** A multipart body: text fields, and one file in the field `file`, in any order. */
 export interface MultipartForm<FieldsSchema extends z.ZodObject> {
