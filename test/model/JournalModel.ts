@@ -69,11 +69,14 @@ export class JournalModel {
   readonly days = new Map<string, DayModel>();
   /** Every day that each attendance has been on, by attendance id. */
   private readonly attendanceDays = new Map<string, DayModel[]>();
+  /** The phone that created each record, by record id. */
+  private readonly creators = new Map<string, object>();
   private readonly fields: Field<unknown>[] = [];
 
   constructor(private readonly projects: { id: string; defaultWageKrw: number }[]) {}
 
-  addAttendance(id: string, projectId: string, clockInAt: string): void {
+  addAttendance(phone: object, id: string, projectId: string, clockInAt: string): void {
+    this.creators.set(id, phone);
     const typedTimes = this.createField(null);
     this.attendances.set(id, { projectId, clockInAt, clockOutTaps: [], typedTimes });
     this.attendanceDays.set(id, [this.getDay({ projectId, date: getSeoulDate(clockInAt) })]);
@@ -83,8 +86,11 @@ export class JournalModel {
     this.attendances.get(id)?.typedTimes.writeValue(phone, times);
     const days = this.attendanceDays.get(id);
     days.push(this.getDay({ projectId: days[0].projectId, date: getSeoulDate(times.clockInAt) }));
+    if (new Set(days).size === 1) return;
     // An attendance that changes its date can leave a day empty.
-    if (new Set(days).size > 1) for (const day of days) day.wageKrw.writeValue(phone, null);
+    for (const day of days) day.wageKrw.writeValue(phone, null);
+    // A phone that is ended between storing its two months lacks it until the next pull.
+    this.creators.delete(id);
   }
 
   deleteAttendance(phone: object, id: string): void {
@@ -92,12 +98,20 @@ export class JournalModel {
     for (const day of this.attendanceDays.get(id)) day.wageKrw.writeValue(phone, null);
   }
 
-  addAmount(resource: 'expenses' | 'payments', { id, amountKrw, memo, ...fixedFields }): void {
+  addAmount(phone: object, resource: 'expenses' | 'payments', record): void {
+    const { id, amountKrw, memo, ...fixedFields } = record;
+    this.creators.set(id, phone);
     this[resource].set(id, {
       fixedFields,
       amountKrw: this.createField(amountKrw),
       memo: this.createField(memo),
     });
+  }
+
+  /** Returns the ids of the undeleted records that `phone` created. */
+  listCreatedIds(phone: object): string[] {
+    const ids = [...this.attendances.keys(), ...this.expenses.keys(), ...this.payments.keys()];
+    return ids.filter((id) => this.creators.get(id) === phone);
   }
 
   getDay({ projectId, date }: DayKey): DayModel {

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { createAppStore } from '@/store/createAppStore';
 import { tokenCleared } from '@/store/session/sessionSlice';
 import { restoreSession, startSession } from '@/store/session/sessionThunks';
+import { REPLICATED_RESOURCES } from '@/store/sync/monthRecords';
 import type { ReplicatedResource } from '@/store/sync/records';
 import { retryFailedItem } from '@/store/sync/queueThunks';
 import { runSync } from '@/store/sync/runSync';
@@ -48,6 +49,17 @@ export class ModelPhone {
 
   get failedItems() {
     return selectFailedItems(this.state);
+  }
+
+  /** The id of the record of each failed item. */
+  get failedIds(): string[] {
+    return this.failedItems.map(({ mutations }) => mutations[0].payload.id);
+  }
+
+  get displayedIds(): string[] {
+    return REPLICATED_RESOURCES.flatMap((resource) => this.listRecords(resource)).map(
+      ({ id }) => id,
+    );
   }
 
   /** A write whose response was lost is committed, although the phone will send it again. */

@@ -24,7 +24,7 @@ export const amountSteps: Steps = {
     };
     const addRow = ({ expenses }) => ({ expenses: [...expenses, expense] });
     await editDay(context, dayKey, addRow, () =>
-      context.model.addAmount('expenses', { ...expense, ...dayKey }),
+      context.model.addAmount(context.phone, 'expenses', { ...expense, ...dayKey }),
     );
   },
 
@@ -63,7 +63,7 @@ export const amountSteps: Steps = {
       memo: '',
     };
     await context.phone.runAction(addPayment(payment), () =>
-      context.model.addAmount('payments', payment),
+      context.model.addAmount(context.phone, 'payments', payment),
     );
   },
 

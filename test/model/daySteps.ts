@@ -23,7 +23,7 @@ export const daySteps: Steps = {
     }
     const { projectId } = chooseDay(context);
     await phone.runAction(clockIn(projectId), (id) =>
-      model.addAttendance(id, projectId, now.toISOString()),
+      model.addAttendance(phone, id, projectId, now.toISOString()),
     );
   },
 
@@ -60,7 +60,7 @@ export const daySteps: Steps = {
     const clockOutAt = new Date(`${date}T${endTime}+09:00`).toISOString();
     const addRow = ({ attendances }) => ({ attendances: [...attendances, row] });
     await editDay(context, { projectId, date }, addRow, () => {
-      model.addAttendance(row.id, projectId, clockInAt);
+      model.addAttendance(phone, row.id, projectId, clockInAt);
       model.typeTimes(phone, row.id, { clockInAt, clockOutAt });
     });
   },

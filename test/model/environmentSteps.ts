@@ -2,7 +2,6 @@
 import assert from 'node:assert/strict';
 
 import { autoCloseDueAttendances } from '@/store/attendance/attendanceThunks';
-import { REPLICATED_RESOURCES } from '@/store/sync/monthRecords';
 
 import { MS_PER_HOUR } from './JournalModel';
 import { FAULT_TYPES } from './ModelNetwork';
@@ -63,8 +62,7 @@ export const environmentSteps: Steps = {
     phone.keyValueStore.resumeWrites();
     await phone.runSync();
     if (phone.state.session.userId !== scenario.userId) {
-      const records = REPLICATED_RESOURCES.flatMap((resource) => phone.listRecords(resource));
-      assert.deepEqual([...records, ...phone.failedItems], []);
+      assert.deepEqual([...phone.displayedIds, ...phone.failedIds], []);
     }
     await phone.signIn();
     await phone.runSync();

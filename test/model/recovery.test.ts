@@ -73,6 +73,17 @@ test("a phone closes the backup's open attendance before it sends a later clock-
   assert.equal((await readJournal()).attendances.length, 2);
 });
 
+test('an unsent clock-in on a lost project fails, and succeeds on a retry', async () => {
+  const { phone, restoreBackup, readJournal } = await createRecoveryScenario();
+  const project = await createProject(phone, 250_000);
+  await restoreBackup();
+  await phone.runAction(clockIn(project.id));
+
+  await phone.retryFailedItems();
+
+  assert.equal((await readJournal()).attendances.length, 1);
+});
+
 test('a lost deletion is listed for review instead of being repeated', async () => {
   const { userId, phone, dayKey } = await createRecoveryScenario();
   await phone.runAction(saveEntry(dayKey, { workUnits: 1 }));
