@@ -35,7 +35,7 @@ const STYLES = `
   tr, footer { break-inside: avoid; }
   th, td { padding: 2.4pt 5pt; border: 0.5pt solid ${colors.neutral.border}; white-space: pre-line; }
   th, .total td { background: ${colors.primary.tint}; font-weight: bold; }
-  .total { break-before: avoid; }
+  .total, footer { break-before: avoid; }
   .shaded { background: ${colors.page}; }
   th.shaded { background: ${colors.primary.border}; }
   .left { text-align: left; }
