@@ -13,7 +13,7 @@ export function decodeCursor<SortKey>(
   sortKeySchema: z.ZodType<SortKey>,
   cursor: string | undefined,
 ): SortKey | undefined {
-  if (cursor === undefined) return undefined;
+  if (!cursor) return undefined;
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {

@@ -68,7 +68,7 @@ test('a listing does not name an unverified company', async () => {
 });
 
 const SEARCH_CASES = [
-  [{ trade: '', region: '' }, ['scaffolding', 'carpentry', 'formwork']],
+  [{ trade: '', region: '', cursor: '' }, ['scaffolding', 'carpentry', 'formwork']],
   [{ trade: '목수' }, ['carpentry', 'formwork']],
   [{ trade: '아시바' }, ['scaffolding']],
   [{ region: 'seoul' }, ['scaffolding', 'formwork']],
