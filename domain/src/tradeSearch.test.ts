@@ -10,6 +10,7 @@ const CASES = [
   ['아시바', ['scaffolding']],
   ['내장목수', ['carpentry']],
   ['형틀 목공', ['formwork']],
+  ['형틀 목수', ['formwork']],
   ['형틀', ['formwork']],
   ['해체', ['demolition']],
   ['타일공', ['tiling']],

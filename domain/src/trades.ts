@@ -44,7 +44,7 @@ export const TRADES: Record<TradeId, Trade> = {
   rebar: { labels: { ko: '철근', en: 'Rebar' }, synonyms: ['철근공', '배근'] },
   formwork: {
     labels: { ko: '형틀목공', en: 'Formwork' },
-    synonyms: ['목수', '거푸집', '유로폼', '알폼'],
+    synonyms: ['목수', '형틀목수', '거푸집', '유로폼', '알폼'],
   },
   carpentry: {
     labels: { ko: '내장목공', en: 'Interior carpentry' },
