@@ -2,6 +2,7 @@ import { MIN_INSURED_DAY_COUNT } from '@harupum/domain/deductions';
 import { paySettingsSchema, type PaySettings } from '@harupum/domain/paySettings';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { ChipsField } from '@/components/common/form/ChipsField';
@@ -15,6 +16,9 @@ export function DeductionsSection({ deductionMode }: Pick<PaySettings, 'deductio
   return (
     <Section title={t('settings.deductions')}>
       <Card>
+        <AppText variant="caption" tone="secondary">
+          {t('settings.deductionsHint')}
+        </AppText>
         <ChipsField
           name="deductionMode"
           label={t('settings.deductionMode')}

@@ -62,6 +62,7 @@ const en = {
     payCycle: 'I am paid',
     payCycles: { monthly: 'Monthly', daily: 'Daily' },
     deductions: 'Deductions',
+    deductionsHint: 'A change also recalculates this project’s past months.',
     deductionMode: 'Tax',
     deductionModes: {
       none: 'None',
@@ -71,7 +72,7 @@ const en = {
     deductionModeHints: {
       none: 'No tax is taken from your pay.',
       dailyWorker: 'Only the part of a day’s pay above the tax-free allowance is taxed.',
-      businessIncome: 'Known as “3.3%”. The rate on the payment date applies.',
+      businessIncome: 'Known as “3.3%”. It is 2.2% for pay received from 2027.',
     },
     pensionHint: 'Usually from {{dayCount}} days a month on one site',
     healthHint: 'Usually from {{dayCount}} days a month. Includes long-term care.',
@@ -145,12 +146,13 @@ const ko: typeof en = {
     payCycle: '받는 방식',
     payCycles: { monthly: '한 달에 한 번', daily: '그날그날' },
     deductions: '공제',
+    deductionsHint: '바꾸면 이 현장의 이전 달도 모두 다시 계산해요.',
     deductionMode: '세금',
     deductionModes: { none: '안 떼요', dailyWorker: '일용직', businessIncome: '사업소득' },
     deductionModeHints: {
       none: '세금을 떼지 않고 받아요.',
       dailyWorker: '하루 임금에서 공제액을 넘는 부분에만 세금이 붙어요.',
-      businessIncome: '흔히 말하는 ‘3.3%’예요. 받는 날의 세율로 계산해요.',
+      businessIncome: '흔히 말하는 ‘3.3%’예요. 2027년부터 받는 돈은 2.2%로 계산해요.',
     },
     pensionHint: '보통 한 현장에서 월 {{dayCount}}일부터 떼요.',
     healthHint: '보통 월 {{dayCount}}일부터, 장기요양보험과 함께 떼요.',
