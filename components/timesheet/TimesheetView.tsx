@@ -14,7 +14,7 @@ import { TimesheetGrid } from '@/components/timesheet/TimesheetGrid';
 import { TimesheetShareButtons } from '@/components/timesheet/TimesheetShareButtons';
 import { useToday } from '@/hooks/useNow';
 import { usePeriodParam } from '@/hooks/usePeriodParam';
-import { useTimesheetQuery } from '@/store/timesheet/timesheetApi';
+import { useGetTimesheetQuery } from '@/store/timesheet/timesheetApi';
 
 /** The team's units for one month. The route's `period` parameter selects the month. */
 export function TimesheetView({ project }: { project: Project }) {
@@ -26,7 +26,7 @@ export function TimesheetView({ project }: { project: Project }) {
     error,
     isFetching,
     refetch,
-  } = useTimesheetQuery({ projectId: project.id, period });
+  } = useGetTimesheetQuery({ projectId: project.id, period });
   const hasUnits = timesheet !== undefined && timesheet.totals.workUnits > 0;
 
   function renderContent(): ReactElement {

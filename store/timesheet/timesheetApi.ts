@@ -5,7 +5,7 @@ import { onlineApi, REFETCH_AFTER_SYNC } from '@/store/onlineApi';
 
 const timesheetApi = onlineApi.injectEndpoints({
   endpoints: (builder) => ({
-    timesheet: builder.query<Timesheet, TimesheetKey>({
+    getTimesheet: builder.query<Timesheet, TimesheetKey>({
       query: (key) => async (apiClient) =>
         createTimesheet(key.period, await fetchTimesheetRecords(apiClient, key)),
       providesTags: REFETCH_AFTER_SYNC,
@@ -13,4 +13,4 @@ const timesheetApi = onlineApi.injectEndpoints({
   }),
 });
 
-export const { useTimesheetQuery } = timesheetApi;
+export const { useGetTimesheetQuery } = timesheetApi;
