@@ -1,7 +1,11 @@
-import type { CodeVerification } from '@harupum/domain/auth';
-import { and, eq, sql } from 'drizzle-orm';
+import { setImmediate } from 'node:timers';
 
-import type { Queryable } from '../database/database.ts';
+import type { CodeVerification } from '@harupum/domain/auth';
+import DataLoader from 'dataloader';
+import { and, eq, sql } from 'drizzle-orm';
+import { keyBy, memoize } from 'es-toolkit';
+
+import type { Database, Queryable } from '../database/database.ts';
 import { prepareQuery } from '../database/prepareQuery.ts';
 import { generateToken, hashSecret } from '../secrets.ts';
 import { signInCodes, signInTokens } from './table.ts';
@@ -61,19 +65,36 @@ export async function issueToken(
   return token;
 }
 
-const findTokenQuery = prepareQuery('find_token', (database) =>
+const listTokensQuery = prepareQuery('list_tokens', (database) =>
   database
-    .select({ tokenId: signInTokens.id, userId: signInTokens.userId })
+    .select({
+      tokenHash: signInTokens.tokenHash,
+      tokenId: signInTokens.id,
+      userId: signInTokens.userId,
+    })
     .from(signInTokens)
-    .where(eq(signInTokens.tokenHash, sql.placeholder('tokenHash'))),
+    .where(sql`${signInTokens.tokenHash} = any(${sql.placeholder('tokenHashes')})`),
+);
+
+// The requests of one event loop iteration share a query. A cache would delay a sign-out.
+const getTokenLoader = memoize(
+  (database: Database) =>
+    new DataLoader(
+      async (tokenHashes: readonly string[]) => {
+        const rows = await listTokensQuery(database).execute({ tokenHashes });
+        const rowsByHash = keyBy(rows, (row) => row.tokenHash);
+        return tokenHashes.map((tokenHash) => rowsByHash[tokenHash]);
+      },
+      { cache: false, batchScheduleFn: setImmediate },
+    ),
 );
 
 export async function findToken(
-  database: Queryable,
+  database: Database,
   token: string,
 ): Promise<{ tokenId: string; userId: string } | undefined> {
-  const [storedToken] = await findTokenQuery(database).execute({ tokenHash: hashSecret(token) });
-  return storedToken;
+  const row = await getTokenLoader(database).load(hashSecret(token));
+  return row && { tokenId: row.tokenId, userId: row.userId };
 }
 
 export async function deleteToken(database: Queryable, tokenId: string): Promise<void> {

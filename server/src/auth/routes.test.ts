@@ -208,3 +208,16 @@ test('DELETE /auth/token signs out only the calling device', async () => {
   assertError(await firstDevice.get('/account'), 401, 'unauthorized');
   assert.equal((await secondDevice.get('/account')).statusCode, 200);
 });
+
+test('concurrent requests are each authenticated by their own token', async () => {
+  const [firstUser, secondUser] = [await createTestUser(), await createTestUser()];
+  const unknownCaller = new ApiClient(server.app, { authorization: 'Bearer unknown' });
+  const callers = [secondUser, unknownCaller, firstUser, secondUser];
+
+  const responses = await Promise.all(callers.map((caller) => caller.get('/account')));
+
+  assert.deepEqual(
+    responses.map((response) => response.json().id ?? response.statusCode),
+    [secondUser.id, 401, firstUser.id, secondUser.id],
+  );
+});

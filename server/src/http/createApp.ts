@@ -1,10 +1,10 @@
 import fastifyAccepts from '@fastify/accepts';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import { MAX_JSON_BODY_BYTES, MAX_PDF_BYTES } from '@harupum/domain/limits';
 import { MS_PER_MINUTE } from '@harupum/domain/time';
 import { errorCodes, fastify, type FastifyBaseLogger, LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import type { App, ServerDependencies } from '../context.ts';
 import { handleError, handleUnknownRoute } from './errorHandler.ts';
@@ -30,6 +30,14 @@ function allowEmptyBody(app: App): void {
   );
 }
 
+/** @fastify/helmet would build the middleware again for every request. */
+function addSecurityHeaders(app: App): void {
+  const setHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
+}
+
 /** Creates the Fastify instance with everything that all routes share. */
 export async function createApp(dependencies: ServerDependencies): Promise<App> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
@@ -52,6 +60,7 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   allowEmptyBody(app);
+  addSecurityHeaders(app);
   app.addHook('onRequest', async (_request, reply) => {
     // A phone's HTTP cache would keep the user's records after sign-out.
     reply.header('cache-control', 'no-store');
@@ -61,7 +70,6 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
     request.log.info({ req: request, statusCode, durationMs }, 'Request completed');
   });
 
-  await app.register(fastifyHelmet);
   await app.register(fastifyAccepts);
   await app.register(fastifyMultipart, { limits: MULTIPART_LIMITS });
   app.decorate('uploadDirectory', dependencies.fileStorage.temporaryDirectory);
