@@ -58,6 +58,9 @@ export async function saveAttendance(
   const { transaction, userId, now } = write;
   const { stored, otherOpen } = await findStoredAndOpenAttendance(write, id);
   if (!stored && (await hasTombstone(write, id))) return undefined;
+  if (stored && stored.projectId !== input.projectId) {
+    throw new DomainError('validation_failed', `projectId of attendance ${id} cannot change`);
+  }
 
   const merged = mergeAttendance(stored, input);
   const state = isAutoCloseDue(merged, now) ? autoCloseAttendance(merged) : merged;

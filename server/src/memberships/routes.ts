@@ -24,7 +24,7 @@ export function registerMembershipRoutes(app: App, context: ServerContext): void
     {
       schema: {
         summary: "List the current and former members of the caller's projects",
-        querystring: listQuerySchema,
+        querystring: listQuerySchema.omit({ cursor: true }),
         response: { 200: createPageSchema(membershipSchema) },
       },
     },
