@@ -171,7 +171,9 @@ describe('invite', () => {
     await pressButton('Revoke');
     await pressButton('Revoke code');
 
-    await waitFor(() => expect(screen.queryByText(code)).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText(code, { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
     expect(invites.list()).toEqual([]);
   });
 
