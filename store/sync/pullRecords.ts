@@ -1,7 +1,6 @@
-import type { SyncPage } from '@harupum/domain/sync';
 import { isEqual, pick } from 'es-toolkit';
 
-import { fetchSyncPage } from '@/services/syncService';
+import { fetchSyncPages } from '@/services/syncService';
 import { getUserStorage } from '@/store/storage/getUserStorage';
 import type { UserStorage } from '@/store/storage/userStorage';
 import { applySyncPage } from '@/store/sync/applySyncPage';
@@ -31,30 +30,28 @@ async function writeChangedRecords(
   }
 }
 
-/** Brings `confirmedRecords` up to date with the server, on disk first and then in memory. */
+/**
+ * Brings `confirmedRecords` up to date with the server, on disk first and then in memory. Nothing
+ * is stored before the last page arrives, so that no screen totals a part of the journal.
+ */
 export function pullRecords(): AppThunk {
   return async (dispatch, getState, dependencies) => {
     const storage = getUserStorage(getState(), dependencies);
+    const { confirmedRecords, sync } = getState();
     const lists = await fetchLists(dependencies.apiClient);
-    await dispatch(
-      deleteUnlistedDocumentFiles(getState().confirmedRecords.documents, lists.documents),
-    );
+    await dispatch(deleteUnlistedDocumentFiles(confirmedRecords.documents, lists.documents));
 
-    let page: SyncPage;
-    do {
-      const { confirmedRecords, sync } = getState();
-      page = await fetchSyncPage(dependencies.apiClient, sync.cursor);
-      const { records, cursor } = page.isCursorUnknown
-        ? await dispatch(queueLostWrites())
-        : {
-            records: applySyncPage(applyLists(confirmedRecords, lists), page),
-            cursor: page.cursor,
-          };
+    const changes = await fetchSyncPages(dependencies.apiClient, sync.cursor);
+    const { records, cursor } = changes.pages.some((page) => page.isCursorUnknown)
+      ? await dispatch(queueLostWrites())
+      : {
+          records: changes.pages.reduce(applySyncPage, applyLists(confirmedRecords, lists)),
+          cursor: changes.cursor,
+        };
 
-      // The cursor is written last: if the app is ended before that, the page is pulled again.
-      await writeChangedRecords(storage, confirmedRecords, records);
-      if (cursor !== sync.cursor) await storage.cursor.writeValue(cursor);
-      dispatch(recordsPulled({ records, cursor }));
-    } while (page.hasMore);
+    // The cursor is written last: if the app is ended before that, the pages are pulled again.
+    await writeChangedRecords(storage, confirmedRecords, records);
+    if (cursor !== sync.cursor) await storage.cursor.writeValue(cursor);
+    dispatch(recordsPulled({ records, cursor }));
   };
 }

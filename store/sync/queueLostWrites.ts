@@ -1,8 +1,7 @@
 import type { SyncPage } from '@harupum/domain/sync';
 import { differenceWith, isEqual, mapValues, pick } from 'es-toolkit';
 
-import type { ApiClient } from '@/services/apiClient';
-import { fetchSyncPage } from '@/services/syncService';
+import { fetchSyncPages } from '@/services/syncService';
 import { requireUserId } from '@/store/session/sessionSelectors';
 import { appendQueueItems } from '@/store/sync/appendQueueItems';
 import { applySyncPage } from '@/store/sync/applySyncPage';
@@ -12,19 +11,6 @@ import { planRecovery } from '@/store/sync/planRecovery';
 import type { Records } from '@/store/sync/records';
 import { selectFailedItems, selectRecords } from '@/store/sync/syncSelectors';
 import type { AppThunk } from '@/store/types';
-
-async function fetchSyncPages(
-  apiClient: ApiClient,
-  cursor: string | null,
-): Promise<{ pages: SyncPage[]; cursor: string }> {
-  let page = await fetchSyncPage(apiClient, cursor);
-  const pages = [page];
-  while (page.hasMore) {
-    page = await fetchSyncPage(apiClient, page.cursor);
-    pages.push(page);
-  }
-  return { pages, cursor: page.cursor };
-}
 
 function listRecordIds(page: SyncPage): string[] {
   return REPLICATED_RESOURCES.flatMap((resource) => page[resource].map(({ id }) => id));

@@ -1,3 +1,4 @@
+import { createEmptyEntry } from '@harupum/domain/journalEntry';
 import { MS_PER_HOUR } from '@harupum/domain/time';
 
 import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
@@ -194,6 +195,30 @@ test('a pull does not overwrite an edit that was made while it ran', async () =>
   await phone.runSync();
 
   expect(getEntry().workUnits).toBe(2);
+});
+
+/** Serves a page with an entry and `hasMore`, and calls `onNextPage` when the phone asks for more. */
+async function pullFirstPage(onNextPage) {
+  const entry = createEmptyEntry({ ...dayKey, userId: phone.getState().session.userId }, 180_000);
+  const changes = { attendances: [], journalEntries: [entry], expenses: [], payments: [] };
+  const page = { ...changes, deletedIds: [], cursor: '1000', hasMore: true };
+  const removeFault = phone.network.respondWith('GET', '/sync', 200, page);
+  const sync = phone.runSync();
+  await waitUntil(() => phone.network.requests.some(({ query }) => query.cursor === page.cursor));
+  onNextPage(removeFault);
+  await sync;
+}
+
+test('a pull of several pages displays the records of the first', async () => {
+  await pullFirstPage((removeFault) => removeFault());
+
+  expect(getEntry()).toBeDefined();
+});
+
+test('a pull that ends before its last page displays none of its records', async () => {
+  await pullFirstPage(() => phone.setOnline(false));
+
+  expect(getEntry()).toBeUndefined();
 });
 
 test('concurrent runSync calls share one run', async () => {
