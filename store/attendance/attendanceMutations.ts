@@ -1,4 +1,4 @@
-import { mergeAttendance, type AttendanceInput } from '@harupum/domain/attendance';
+import { mergeAttendance, type Attendance, type AttendanceInput } from '@harupum/domain/attendance';
 import { resolveInsideFence } from '@harupum/domain/geofence';
 
 import { deleteAttendance, putAttendance } from '@/services/attendanceService';
@@ -10,11 +10,19 @@ import {
 } from '@/store/journal/dayRecords';
 import { findRecord, putRecord, removeRecord } from '@/store/sync/monthRecords';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
+import type { Mutation } from '@/store/sync/mutations';
 
 export interface AttendancePayloads {
   saveAttendance: { id: string; input: AttendanceInput };
   /** `dayKey` describes the item to the user if it fails. */
   deleteAttendance: { id: string; dayKey: DayKey };
+}
+
+export function createDeleteAttendanceMutation(attendance: Attendance): Mutation {
+  return {
+    type: 'deleteAttendance',
+    payload: { id: attendance.id, dayKey: getAttendanceDayKey(attendance) },
+  };
 }
 
 export const attendanceMutations: MutationHandlers<AttendancePayloads> = {

@@ -9,12 +9,12 @@ import { DomainError } from '@harupum/domain/errors';
 import { isPositionUsable } from '@harupum/domain/geofence';
 import { MS_PER_MINUTE } from '@harupum/domain/time';
 
+import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
 import {
   selectAttendance,
   selectOpenAttendance,
   selectOpenAttendances,
 } from '@/store/attendance/attendanceSelectors';
-import { getAttendanceDayKey } from '@/store/journal/dayRecords';
 import { selectInitialWage, selectProject } from '@/store/projects/projectSelectors';
 import type { Mutation } from '@/store/sync/mutations';
 import { enqueueMutations } from '@/store/sync/queueThunks';
@@ -32,13 +32,6 @@ export function createSaveAttendanceMutation(
   return {
     type: 'saveAttendance',
     payload: { id, input: { ...getAttendanceState(attendance), initialWageKrw } },
-  };
-}
-
-export function createDeleteAttendanceMutation(attendance: Attendance): Mutation {
-  return {
-    type: 'deleteAttendance',
-    payload: { id: attendance.id, dayKey: getAttendanceDayKey(attendance) },
   };
 }
 

@@ -1,6 +1,7 @@
 import type { DayKey } from '@/store/journal/dayRecords';
+import { createDeleteEntryMutation } from '@/store/journal/journalMutations';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
-import { createDeleteEntryMutation, createSaveEntryMutation } from '@/store/journal/journalThunks';
+import { createSaveEntryMutation } from '@/store/journal/journalThunks';
 import { requireUserId } from '@/store/session/sessionSelectors';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';

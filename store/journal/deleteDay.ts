@@ -1,7 +1,7 @@
-import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceThunks';
+import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
 import { createDeleteExpenseMutation } from '@/store/journal/createExpenseWrites';
 import type { DaySnapshot } from '@/store/journal/dayEdit';
-import { createDeleteEntryMutation } from '@/store/journal/journalThunks';
+import { createDeleteEntryMutation } from '@/store/journal/journalMutations';
 import { createDeletePhotoMutations } from '@/store/photos/entryPhotos';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';

@@ -1,6 +1,8 @@
 import {
   applyEntryChanges,
+  getEntryId,
   resetEntry,
+  type EntryKey,
   type JournalEntryInput,
 } from '@harupum/domain/journalEntry';
 
@@ -9,10 +11,16 @@ import { getDayRecords, pruneEntry, upsertEntry, type DayKey } from '@/store/jou
 import { expenseMutations, type ExpensePayloads } from '@/store/journal/expenseMutations';
 import { putRecord } from '@/store/sync/monthRecords';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
+import type { Mutation } from '@/store/sync/mutations';
 
 export interface JournalPayloads extends ExpensePayloads {
   saveEntry: { id: string; input: JournalEntryInput };
   deleteEntry: { id: string; dayKey: DayKey };
+}
+
+export function createDeleteEntryMutation(key: EntryKey): Mutation {
+  const dayKey = { projectId: key.projectId, date: key.date };
+  return { type: 'deleteEntry', payload: { id: getEntryId(key), dayKey } };
 }
 
 export const journalMutations: MutationHandlers<JournalPayloads> = {

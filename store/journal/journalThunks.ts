@@ -1,4 +1,4 @@
-import { getEntryId, type EntryChanges, type EntryKey } from '@harupum/domain/journalEntry';
+import { getEntryId, type EntryChanges } from '@harupum/domain/journalEntry';
 
 import type { DayKey } from '@/store/journal/dayRecords';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
@@ -19,11 +19,6 @@ export function createSaveEntryMutation(
     type: 'saveEntry',
     payload: { id, input: { projectId, date, ...changes, initialWageKrw } },
   };
-}
-
-export function createDeleteEntryMutation(key: EntryKey): Mutation {
-  const dayKey = { projectId: key.projectId, date: key.date };
-  return { type: 'deleteEntry', payload: { id: getEntryId(key), dayKey } };
 }
 
 export function saveEntry(dayKey: DayKey, changes: EntryChanges): AppThunk {

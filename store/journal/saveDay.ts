@@ -3,10 +3,8 @@ import type { EntryChanges, JournalEntry } from '@harupum/domain/journalEntry';
 import { findJournalDateViolation } from '@harupum/domain/project';
 import { differenceBy } from 'es-toolkit';
 
-import {
-  createDeleteAttendanceMutation,
-  createSaveAttendanceMutation,
-} from '@/store/attendance/attendanceThunks';
+import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
+import { createSaveAttendanceMutation } from '@/store/attendance/attendanceThunks';
 import {
   findUnchangedAttendance,
   getManualWorkUnits,

@@ -4,8 +4,10 @@ import type { ErrorBody } from '@harupum/domain/errors';
 import { projectFieldsSchema } from '@harupum/domain/project';
 import { isEqual, omit, pick, sortBy } from 'es-toolkit';
 
+import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
+import { createDeleteExpenseMutation } from '@/store/journal/createExpenseWrites';
 import { getManualWorkUnits } from '@/store/journal/dayEdit';
-import { getAttendanceDayKey } from '@/store/journal/dayRecords';
+import { createDeleteEntryMutation } from '@/store/journal/journalMutations';
 import type { QueueItemContent } from '@/store/sync/appendQueueItems';
 import type { Mutation } from '@/store/sync/mutations';
 import type { Records, ReplicatedRecords, ReplicatedResource } from '@/store/sync/records';
@@ -39,10 +41,7 @@ const WRITERS: { [Resource in ReplicatedResource]: RecordWriter<ReplicatedRecord
         { type: 'saveAttendance', payload: { id: local.id, input: getAttendanceState(local) } },
       ];
     },
-    createDeletion: (stored) => ({
-      type: 'deleteAttendance',
-      payload: { id: stored.id, dayKey: getAttendanceDayKey(stored) },
-    }),
+    createDeletion: createDeleteAttendanceMutation,
   },
   expenses: {
     createSaves(local, stored) {
@@ -51,10 +50,7 @@ const WRITERS: { [Resource in ReplicatedResource]: RecordWriter<ReplicatedRecord
       const input = omit(local, ['id', 'entryId']);
       return [{ type: 'saveExpense', payload: { id: local.id, dayKey, input } }];
     },
-    createDeletion: ({ id, projectId, date }) => ({
-      type: 'deleteExpense',
-      payload: { id, dayKey: { projectId, date } },
-    }),
+    createDeletion: createDeleteExpenseMutation,
   },
   journalEntries: {
     createSaves(local, stored) {
@@ -69,10 +65,7 @@ const WRITERS: { [Resource in ReplicatedResource]: RecordWriter<ReplicatedRecord
       const needsReset = workUnits === null && !hasSameUnits;
       return needsReset ? [this.createDeletion(local), save] : [save];
     },
-    createDeletion: ({ id, projectId, date }) => ({
-      type: 'deleteEntry',
-      payload: { id, dayKey: { projectId, date } },
-    }),
+    createDeletion: createDeleteEntryMutation,
   },
   payments: {
     createSaves(payment, stored) {
