@@ -33,9 +33,18 @@ async function signInAsNewUser(page: Page, t: Translate, server: RealServer): Pr
   await page.getByText(t('auth:profile.title')).waitFor();
 }
 
+async function expireSession(page: Page, t: Translate, server: RealServer): Promise<void> {
+  await page.route(`${server.url}/account`, (route) =>
+    route.fulfill({ status: 401, json: { code: 'unauthorized', message: 'Scripted error' } }),
+  );
+  await page.reload();
+  await page.getByText(t('auth:sessionExpired.title')).waitFor();
+}
+
 export const scenes: Scene[] = [
   { ...SIGNED_OUT, name: 'auth-sign-in' },
   { ...SIGNED_OUT, name: 'auth-offline', isOffline: true, runSteps: requestCode },
   { ...SIGNED_OUT, name: 'auth-wrong-code', runSteps: enterWrongCode },
   { ...SIGNED_OUT, name: 'auth-profile', runSteps: signInAsNewUser },
+  { name: 'auth-session-expired', login: 'worker', path: '/', runSteps: expireSession },
 ];

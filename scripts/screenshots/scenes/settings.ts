@@ -12,6 +12,11 @@ async function signOutWithUnsentRecord(page: Page, t: Translate): Promise<void> 
   await page.getByText(t('settings:signOut.unsentMessage')).waitFor();
 }
 
+async function openDeletionConfirmation(page: Page, t: Translate): Promise<void> {
+  await page.getByRole('button', { name: t('settings:deleteAccount.action') }).click();
+  await page.getByRole('button', { name: t('settings:deleteAccount.continue') }).click();
+}
+
 export const scenes: Scene[] = [
   { ...SETTINGS, name: 'settings-main' },
   { ...SETTINGS, name: 'settings-profile', path: '/settings/profile' },
@@ -33,6 +38,7 @@ export const scenes: Scene[] = [
     runSteps: (page, t) =>
       page.getByRole('button', { name: t('settings:deleteAccount.action') }).click(),
   },
+  { ...SETTINGS, name: 'settings-delete-confirmation', runSteps: openDeletionConfirmation },
   {
     name: 'privacy-notice',
     login: null,
