@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useState } from 'react';
+import type { ComponentType } from 'react';
 
 import { AppProviders } from '@/components/AppProviders';
 import { createAppStore } from '@/store/createAppStore';
@@ -11,16 +11,19 @@ void preventAutoHideAsync();
 
 const routeContext = require.context('./app');
 
-export function AppRoot(dependencies: AppDependencies) {
-  const [store] = useState(() => createAppStore(dependencies));
+/**
+ * Call once per process. Android mounts the root again in each new activity, and a second store
+ * would write to the same storage as the first one's unfinished sync or upload.
+ */
+export function createAppRoot(dependencies: AppDependencies): ComponentType {
+  const { deviceServices, timeSource } = dependencies;
+  const store = createAppStore(dependencies);
 
-  return (
-    <AppProviders
-      store={store}
-      deviceServices={dependencies.deviceServices}
-      timeSource={dependencies.timeSource}
-    >
-      <ExpoRoot context={routeContext} />
-    </AppProviders>
-  );
+  return function AppRoot() {
+    return (
+      <AppProviders store={store} deviceServices={deviceServices} timeSource={timeSource}>
+        <ExpoRoot context={routeContext} />
+      </AppProviders>
+    );
+  };
 }

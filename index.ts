@@ -2,9 +2,8 @@ import '@expo/metro-runtime';
 
 import { systemTimeSource } from '@harupum/domain/time';
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
-import { AppRoot } from '@/AppRoot';
+import { createAppRoot } from '@/AppRoot';
 import { createNativeDeviceServices } from '@/services/device/createNativeDeviceServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -12,6 +11,4 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 
 const deviceServices = createNativeDeviceServices(apiUrl);
 
-registerRootComponent(() =>
-  createElement(AppRoot, { apiUrl, deviceServices, timeSource: systemTimeSource }),
-);
+registerRootComponent(createAppRoot({ apiUrl, deviceServices, timeSource: systemTimeSource }));

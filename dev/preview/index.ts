@@ -2,9 +2,8 @@ import '@expo/metro-runtime';
 
 import { systemTimeSource } from '@harupum/domain/time';
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
-import { AppRoot } from '@/AppRoot';
+import { createAppRoot } from '@/AppRoot';
 
 import { createBrowserDeviceServices } from './device/createBrowserDeviceServices';
 
@@ -14,6 +13,4 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set; start the preview 
 
 const deviceServices = createBrowserDeviceServices(apiUrl);
 
-registerRootComponent(() =>
-  createElement(AppRoot, { apiUrl, deviceServices, timeSource: systemTimeSource }),
-);
+registerRootComponent(createAppRoot({ apiUrl, deviceServices, timeSource: systemTimeSource }));
