@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
+
+import { difference, uniq } from 'es-toolkit';
 
 // Introspection runs the config plugins and returns the native files that they would write.
 const config = JSON.parse(
@@ -29,6 +33,16 @@ function listAndroidPermissions({ isBlocked }) {
     .sort();
 }
 
+function listLibraryPermissions() {
+  const pattern = '../node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
+  const permissions = globSync(join(import.meta.dirname, pattern)).flatMap((path) =>
+    [...readFileSync(path, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g)].map(
+      ([, name]) => name.replace('android.permission.', ''),
+    ),
+  );
+  return uniq(permissions).sort();
+}
+
 function getGradleProperty(name) {
   return android.gradleProperties.find(({ key }) => key === name)?.value;
 }
@@ -47,10 +61,42 @@ test('the Android manifest requests only the permissions that the app uses', () 
 test('the Android manifest blocks the unused permissions that libraries add', () => {
   assert.deepEqual(listAndroidPermissions({ isBlocked: true }), [
     'DOWNLOAD_WITHOUT_NOTIFICATION',
+    'READ_APP_BADGE',
     'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'WRITE_EXTERNAL_STORAGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    'com.htc.launcher.permission.READ_SETTINGS',
+    'com.htc.launcher.permission.UPDATE_SHORTCUT',
+    'com.huawei.android.launcher.permission.CHANGE_BADGE',
+    'com.huawei.android.launcher.permission.READ_SETTINGS',
+    'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.oppo.launcher.permission.READ_SETTINGS',
+    'com.oppo.launcher.permission.WRITE_SETTINGS',
+    'com.sec.android.provider.badge.permission.READ',
+    'com.sec.android.provider.badge.permission.WRITE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    'me.everything.badger.permission.BADGE_COUNT_READ',
+    'me.everything.badger.permission.BADGE_COUNT_WRITE',
+  ]);
+});
+
+test("the libraries' own manifests add only network, boot and wake lock permissions", () => {
+  const declaredPermissions = [true, false].flatMap((isBlocked) =>
+    listAndroidPermissions({ isBlocked }),
+  );
+
+  assert.deepEqual(difference(listLibraryPermissions(), declaredPermissions), [
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'RECEIVE_BOOT_COMPLETED',
+    'WAKE_LOCK',
   ]);
 });
 
