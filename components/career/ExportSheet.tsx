@@ -31,7 +31,6 @@ interface ExportSheetProps {
   initialKind?: CsvKind;
   /** The month to preselect. Omit to preselect everything. */
   initialPeriod?: string;
-  /** Also called after the system share sheet closes. */
   onClose: () => void;
 }
 
@@ -51,10 +50,11 @@ export function ExportSheet({ initialKind = 'entries', initialPeriod, onClose }:
   const career = useAppSelector((state) => selectCareer(state, periodPrefix));
   const figures = useTotalsFigures(career.totals);
   const hasEntries = career.months.length > 0;
-  const [shareCsv, isSharing] = useAction(async () => {
-    await dispatch(shareCareerCsv({ kind, periodPrefix, language, t }));
-    onClose();
-  });
+  // The sheet stays open. On iOS, sharing can resolve while the share sheet is still presented,
+  // and a modal that is unmounted under it is never dismissed.
+  const [shareCsv, isSharing] = useAction(() =>
+    dispatch(shareCareerCsv({ kind, periodPrefix, language, t })),
+  );
 
   return (
     <Sheet

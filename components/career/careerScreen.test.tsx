@@ -180,6 +180,18 @@ describe('export', () => {
     ]);
   });
 
+  test('keeps the sheet open after sharing', async () => {
+    const { sharing } = (await openPath('/career?period=2025-06')).deviceServices;
+    await pressButton('Share');
+
+    await pressButton('Share CSV for Excel');
+
+    await waitUntil(() => sharing.textFiles.length > 0);
+    expect(
+      await screen.findByRole('button', { name: 'Share CSV for Excel', busy: false }),
+    ).toBeEnabled();
+  });
+
   test('disables sharing for a month without entries', async () => {
     await openPath('/career?period=2026-01');
 
