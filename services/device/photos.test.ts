@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
@@ -31,6 +32,15 @@ test('pickFromGallery limits the selection to maxCount', async () => {
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ selectionLimit: 1 }),
   );
+});
+
+test('pickFromGallery waits for the iOS picker to close', async () => {
+  const result = await Promise.race([
+    nativePhotos.pickFromGallery(1),
+    delay(50).then(() => 'pending'),
+  ]);
+
+  expect(result).toBe('pending');
 });
 
 test('pickFromGallery does not open the picker when maxCount is 0', async () => {

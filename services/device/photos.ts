@@ -1,7 +1,9 @@
 import { MAX_PHOTO_EDGE_PX } from '@harupum/domain/limits';
+import { delay } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 /** Every resulting URI is in the cache, which the system may purge: import it into `FileStore`. */
 export interface Photos {
@@ -16,6 +18,7 @@ export interface Photos {
 }
 
 const JPEG_QUALITY = 0.8;
+const IOS_PICKER_DISMISSAL_MS = 500;
 
 export const nativePhotos: Photos = {
   async pickFromGallery(maxCount) {
@@ -27,6 +30,9 @@ export const nativePhotos: Photos = {
       orderedSelection: true,
       selectionLimit: maxCount,
     });
+    // iOS reports the selection before the picker has closed and has no event for that. It can
+    // refuse a modal, such as the caption sheet, that is presented in between.
+    if (assets && Platform.OS === 'ios') await delay(IOS_PICKER_DISMISSAL_MS);
     return (assets ?? []).slice(0, maxCount).map(({ uri }) => uri);
   },
 
