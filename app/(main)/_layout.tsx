@@ -16,5 +16,6 @@ export default function MainLayout() {
   useClockOutReminder();
   useReopenEntryDrafts();
 
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // From iOS 26, a swipe anywhere goes back by default, which would take the calendar's swipe.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }
