@@ -98,6 +98,8 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
+/** The largest font scale that the layouts support. iOS offers scales of more than 3. */
+export const MAX_FONT_SCALE = 2;
 /** The font scale limit for large type and for text in a container of fixed size. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 

@@ -4,6 +4,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   colors,
   COMPACT_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
   tones,
   typography,
   type TextVariant,
@@ -39,7 +40,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={isLargeType ? COMPACT_MAX_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={isLargeType ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Toaster as SonnerToaster } from 'sonner-native';
 
 import { Icon } from '@/components/common/Icon';
-import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -46,6 +46,7 @@ export function Toaster({ inModal = false }: { inModal?: boolean }) {
       duration={TOAST_DURATION_MS}
       visibleToasts={1}
       fullWindowOverlay={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       icons={{
         success: <Icon name="checkmark-circle" color={colors.success.border} />,
         error: <Icon name="alert-circle" color={colors.danger.border} />,

@@ -10,7 +10,7 @@ import {
 import { AppText } from '@/components/common/AppText';
 import { controlStyles } from '@/components/common/form/controlStyles';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, spacing } from '@/constants/theme';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The accessible name. */
@@ -51,6 +51,7 @@ export function TextBox({
         aria-label={label}
         placeholderTextColor={colors.textPlaceholder}
         cursorColor={colors.primary.fill}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
