@@ -1,14 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MS = 10_000;
 const POLL_INTERVAL_MS = 10;
 
 /** Resolves once `isConditionMet` returns true. For tests that render nothing. */
-export async function waitUntil(isConditionMet: () => boolean | Promise<boolean>): Promise<void> {
-  const deadline = Date.now() + TIMEOUT_MS;
+export async function waitUntil(
+  isConditionMet: () => boolean | Promise<boolean>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<void> {
+  const deadline = Date.now() + timeoutMs;
   while (!(await isConditionMet())) {
     if (Date.now() > deadline)
-      throw new Error(`Still false after ${TIMEOUT_MS} ms: ${isConditionMet}`);
+      throw new Error(`Still false after ${timeoutMs} ms: ${isConditionMet}`);
     await sleep(POLL_INTERVAL_MS);
   }
 }

@@ -1,52 +1,40 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
-import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 
+import { range } from 'es-toolkit';
 import { fastify } from 'fastify';
+import { Pool } from 'pg';
 
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/api/databases.ts';
 import { Outbox } from '../../dev/senders/Outbox.ts';
 import { startSmtpServer } from '../../dev/senders/startSmtpServer.ts';
+import {
+  addFeedPhoto,
+  assignTask,
+  createTeam,
+  signUpUser,
+} from '../../test/server/httpFixtures.ts';
+import { spawnServer, startServer } from '../../test/server/spawnServer.ts';
+import { isPushQueueDrained, startPushGateway } from '../../test/server/pushGateway.ts';
 import { generateTestDatabaseUrl } from '../../test/server/startTestServer.ts';
+import { TestSocket } from '../../test/server/TestSocket.ts';
+import { waitUntil } from '../../test/waitUntil.ts';
+import migrationJournal from '../migrations/meta/_journal.json' with { type: 'json' };
+import { deliverPushJob } from './push/deliverPushJob.ts';
 
 const outbox = new Outbox();
 const smtpServer = await startSmtpServer(outbox);
+const pushGateway = await startPushGateway();
 const environment = {
   DATABASE_URL: generateTestDatabaseUrl(),
-  HOST: '127.0.0.1',
-  PORT: '0',
   SMTP_URL: smtpServer.url,
-  MAIL_FROM: 'no-reply@harupum.test',
+  PUSH_WEBHOOK_URL: pushGateway.url,
   FILE_STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'harupum-main-')),
 };
-
-function spawnServer(variables = {}) {
-  const child = spawn(process.execPath, [path.join(import.meta.dirname, 'main.ts')], {
-    env: { ...environment, ...variables },
-  });
-  const logLines = createInterface(child.stdout);
-  const errorOutput = text(child.stderr);
-  const exitCode = once(child, 'exit').then(([code]) => code);
-
-  function waitForLog(pattern) {
-    return new Promise((resolve, reject) => {
-      logLines.on('line', (line) => pattern.test(line) && resolve(line.match(pattern)[0]));
-      errorOutput.then((output) => reject(new Error(`The server exited: ${output}`)), reject);
-    });
-  }
-  return { child, errorOutput, exitCode, waitForLog };
-}
-
-async function startServer(variables) {
-  const server = spawnServer(variables);
-  return { ...server, url: await server.waitForLog(/http:\/\/127\.0\.0\.1:\d+/) };
-}
+const pool = new Pool({ connectionString: environment.DATABASE_URL });
 
 function requestCode({ url }, identifier) {
   const headers = { 'content-type': 'application/json' };
@@ -58,13 +46,17 @@ function requestCode({ url }, identifier) {
 }
 
 await createDatabaseIfMissing(environment.DATABASE_URL);
-const servers = await Promise.all([startServer(), startServer()]);
+const servers = await Promise.all([startServer(environment), startServer(environment)]);
+// The leader calls the first process, and the member the second.
+const team = await createTeam(
+  await signUpUser(servers[0].url, outbox),
+  await signUpUser(servers[1].url, outbox),
+);
 
 after(async () => {
-  for (const { child, exitCode } of servers) {
-    child.kill();
-    await exitCode;
-  }
+  await Promise.all(servers.map((server) => server.stop()));
+  await pool.end();
+  await pushGateway.close();
   await smtpServer.close();
   await dropDatabase(environment.DATABASE_URL);
   await rm(environment.FILE_STORAGE_DIRECTORY, { recursive: true });
@@ -77,6 +69,38 @@ test('two processes that start at once on an empty database both become healthy'
     responses.map(({ status }) => status),
     [204, 204],
   );
+});
+
+test('two processes apply each migration once', async () => {
+  const { rowCount } = await pool.query('select from drizzle.__drizzle_migrations');
+
+  assert.equal(rowCount, migrationJournal.entries.length);
+});
+
+test('two processes run each queued job once', async () => {
+  const tasks = await Promise.all(
+    range(2 * deliverPushJob.concurrency).map(() => assignTask(team)),
+  );
+
+  await waitUntil(() => isPushQueueDrained(pool));
+
+  assert.deepEqual(pushGateway.bodies.toSorted(), tasks.map(({ id }) => id).sort());
+});
+
+test('a process serves the file that the other has stored', async () => {
+  const { fileUrl } = await addFeedPhoto(team);
+
+  const file = await team.member.sendRequest('GET', fileUrl);
+
+  assert.deepEqual(file, await team.leader.sendRequest('GET', fileUrl));
+});
+
+test('a socket receives the event of a write to the other process', async () => {
+  const socket = await TestSocket.authenticate(servers[1].url, team.member.token);
+
+  const { id } = await assignTask(team);
+
+  assert.partialDeepStrictEqual(await socket.waitForMessage('task.updated'), { id });
 });
 
 test('a sign-in code is mailed through SMTP_URL', async () => {
@@ -100,6 +124,7 @@ test('SIGTERM lets a running request finish, and exits with 0', async (t) => {
   });
   t.after(() => gateway.close());
   const server = await startServer({
+    ...environment,
     SMS_WEBHOOK_URL: await gateway.listen({ host: '127.0.0.1', port: 0 }),
   });
   t.after(() => server.child.kill());
@@ -110,7 +135,10 @@ test('SIGTERM lets a running request finish, and exits with 0', async (t) => {
 });
 
 test('a failed database connection exits with one line that names DATABASE_URL', async () => {
-  const { errorOutput, exitCode } = spawnServer({ DATABASE_URL: generateTestDatabaseUrl() });
+  const { errorOutput, exitCode } = spawnServer({
+    ...environment,
+    DATABASE_URL: generateTestDatabaseUrl(),
+  });
 
   assert.match(await errorOutput, /^Cannot connect to PostgreSQL .* DATABASE_URL .*\n$/);
   assert.equal(await exitCode, 1);
