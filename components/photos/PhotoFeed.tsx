@@ -31,6 +31,11 @@ export function PhotoFeed({ project, issuesOnly, filter }: PhotoFeedProps) {
   const [photoToEdit, setPhotoToEdit] = useState<FeedPhoto | null>(null);
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
 
+  function viewPhoto(id: string | null): void {
+    setViewedId(id);
+    if (id === photos.at(-1)?.id) loadNextPage();
+  }
+
   async function saveDetails(id: string, details: PhotoDetails): Promise<void> {
     await dispatch(editFeedPhoto(id, details));
     setPhotoToEdit(null);
@@ -60,7 +65,7 @@ export function PhotoFeed({ project, issuesOnly, filter }: PhotoFeedProps) {
           <FeedPhotoCard
             photo={photo}
             project={project}
-            onOpen={() => setViewedId(photo.id)}
+            onOpen={() => viewPhoto(photo.id)}
             onEdit={() => setPhotoToEdit(photo)}
             onDelete={() => setIdToDelete(photo.id)}
           />
@@ -94,7 +99,7 @@ export function PhotoFeed({ project, issuesOnly, filter }: PhotoFeedProps) {
           )
         }
       />
-      <PhotoViewer photos={photos} photoId={viewedId} onChange={setViewedId} />
+      <PhotoViewer photos={photos} photoId={viewedId} onChange={viewPhoto} />
       {photoToEdit && (
         <PhotoFormSheet
           title={t('feed.edit')}

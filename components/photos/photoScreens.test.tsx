@@ -131,6 +131,20 @@ describe('Photos tab', () => {
     expect(screen.getByText('2 / 2')).toBeOnTheScreen();
   });
 
+  test('loads the next page after a failed attempt, without further scrolling', async () => {
+    const { api } = await openFeed(Array.from({ length: 21 }, () => buildPhoto({ projectId })));
+    const [firstPhoto] = await screen.findAllByRole('button', { name: 'View photo' });
+    const removeFault = api.respondWithError('GET', '/photos', 'internal_error');
+    await fireEvent(firstPhoto, 'endReached');
+    await screen.findByText("Couldn't load the team's photos.");
+    removeFault();
+
+    await pressButton('Try again');
+
+    await fireEvent.press(firstPhoto);
+    expect(await screen.findByText('1 / 21')).toBeOnTheScreen();
+  });
+
   test('filters the feed for issues', async () => {
     await openFeed([
       buildPhoto({ projectId, caption: 'Rebar done' }),

@@ -1,5 +1,6 @@
 import type { Photo } from '@harupum/domain/photo';
 import { differenceBy } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 
 import { useAction } from '@/hooks/useAction';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -29,6 +30,15 @@ export function useFeedPhotos(projectId: string, issuesOnly: boolean): Feed {
   const query = usePhotoFeedInfiniteQuery({ projectId, isIssue: issuesOnly ? true : undefined });
   const [onRefresh, isRefreshing] = useAction(async () => query.refetch());
 
+  // RTK Query ignores `fetchNextPage` during a refetch, so a request is kept until it is fulfilled.
+  const [requestedCursor, setRequestedCursor] = useState<string | null>();
+  const { fetchNextPage, isFetching, isError } = query;
+  const nextCursor = query.currentData?.pages.at(-1)?.nextCursor;
+  const isNextPageRequested = Boolean(nextCursor) && nextCursor === requestedCursor;
+  useEffect(() => {
+    if (isNextPageRequested && !isFetching && !isError) void fetchNextPage();
+  }, [isNextPageRequested, isFetching, isError, fetchNextPage]);
+
   const sentPhotos = query.currentData?.pages.flatMap((page) => page.items) ?? [];
   const queuedPhotos = differenceBy(uploads, sentPhotos, ({ id }) => id)
     .filter(({ isIssue }) => isIssue || !issuesOnly)
@@ -40,11 +50,9 @@ export function useFeedPhotos(projectId: string, issuesOnly: boolean): Feed {
 
   return {
     photos: [...queuedPhotos, ...sentPhotos],
-    error: query.isError ? query.error : undefined,
-    isLoading: query.isFetchingNextPage || (query.isFetching && !query.currentData),
+    error: isError ? query.error : undefined,
+    isLoading: query.isFetchingNextPage || (isFetching && !query.currentData),
     refresh: { onRefresh, isRefreshing },
-    loadNextPage: () => {
-      if (query.hasNextPage) void query.fetchNextPage();
-    },
+    loadNextPage: () => setRequestedCursor(nextCursor),
   };
 }

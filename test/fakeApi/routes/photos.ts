@@ -7,6 +7,8 @@ import { buildPhoto } from '@/test/factories/photo';
 import { createPage, type FakeRoutes } from '../fakeRoute';
 import { saveOrDeleteEntry } from '../journal';
 
+const FEED_PAGE_SIZE = 20;
+
 export const routes: FakeRoutes = {
   'POST /photos': ({ account, body }) => {
     const input = photoInputSchema.parse(body);
@@ -32,7 +34,11 @@ export const routes: FakeRoutes = {
         ({ entryId, isIssue }) =>
           entryId === null && (!query.isIssue || query.isIssue === String(isIssue)),
       );
-    return createPage(orderBy(photos, ['takenAt', 'id'], ['desc']), query);
+    const { items } = createPage(orderBy(photos, ['takenAt', 'id'], ['desc']), query);
+    const startIndex = Number(query.cursor ?? 0);
+    const endIndex = startIndex + FEED_PAGE_SIZE;
+    const nextCursor = endIndex < items.length ? String(endIndex) : null;
+    return { items: items.slice(startIndex, endIndex), nextCursor };
   },
 
   'PATCH /photos/:id': ({ account, getParam, body }) => {
