@@ -5,6 +5,7 @@ import { difference } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { z } from 'zod';
 
+import { saveEntry } from '@/store/journal/journalThunks';
 import { selectIsHistoryLoaded } from '@/store/sync/syncSelectors';
 
 import { amountSteps } from './amountSteps';
@@ -95,4 +96,16 @@ test(`two phones lose and duplicate nothing in ${MODEL_SEQUENCES} sequences`, as
     numRuns: MODEL_SEQUENCES,
     unbiased: true,
   });
+});
+
+test("a request that is repeated after a lost response keeps the other phone's edit", async () => {
+  const { phones, projects } = await createScenario();
+  const dayKey = { projectId: projects[0].id, date: '2026-03-31' };
+  phones[0].network.signal = 'uplinkOnly';
+  await phones[0].runAction(saveEntry(dayKey, { workUnits: 1 }));
+  await phones[1].runAction(saveEntry(dayKey, { workUnits: 1.5 }));
+
+  await syncPhones(phones);
+
+  assert.equal((await assertConverged(phones)).journalEntries[0].workUnits, 1.5);
 });
