@@ -10,6 +10,7 @@ import { runSync } from '@/store/sync/runSync';
 
 type FileState =
   | { status: 'downloading' }
+  | { status: 'passwordRequired' }
   | { status: 'downloaded' | 'rendered'; uri: string }
   | { status: 'failed'; error: unknown };
 
@@ -17,6 +18,10 @@ export interface DocumentFile {
   state: FileState;
   /** The downloaded fraction, from 0 to 1. */
   progress: number;
+  /** The last password that the user entered. It is neither stored nor sent. */
+  password: string | undefined;
+  requestPassword: () => void;
+  submitPassword: (password: string) => void;
   markRendered: () => Promise<void>;
   /** Deletes a file that cannot be rendered, so that a retry downloads it again. */
   discardFile: () => Promise<void>;
@@ -29,6 +34,7 @@ export function useDocumentFile(document: CompanyDocument): DocumentFile {
   const { fileStore } = useDeviceServices();
   const file = getDocumentFile(document);
   const [progress, setProgress] = useState(0);
+  const [password, setPassword] = useState<string>();
   const [state, setState] = useState<FileState>(() =>
     fileStore.hasFile(file)
       ? { status: 'downloaded', uri: fileStore.getUri(file) }
@@ -61,10 +67,28 @@ export function useDocumentFile(document: CompanyDocument): DocumentFile {
     setState({ status: 'failed', error });
   }
 
+  function requestPassword(): void {
+    setState({ status: 'passwordRequired' });
+  }
+
+  function submitPassword(enteredPassword: string): void {
+    setPassword(enteredPassword);
+    setState({ status: 'downloaded', uri: fileStore.getUri(file) });
+  }
+
   function retryDownload(): void {
     setProgress(0);
     setState({ status: 'downloading' });
   }
 
-  return { state, progress, markRendered, discardFile, retryDownload };
+  return {
+    state,
+    progress,
+    password,
+    requestPassword,
+    submitPassword,
+    markRendered,
+    discardFile,
+    retryDownload,
+  };
 }

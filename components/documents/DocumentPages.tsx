@@ -5,18 +5,19 @@ import { Card } from '@/components/common/Card';
 import { ErrorState } from '@/components/common/ErrorState';
 import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { DocumentPasswordForm } from '@/components/documents/DocumentPasswordForm';
 import { colors } from '@/constants/theme';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAction } from '@/hooks/useAction';
 import type { DocumentFile } from '@/hooks/useDocumentFile';
 
-/** The PDF's pages, or the progress or the failure of its download. */
+/** The PDF's pages, its password form, or the progress or the failure of its download. */
 export function DocumentPages({ file }: { file: DocumentFile }) {
   const { t } = useTranslation('documents');
   const { PdfView } = useDeviceServices();
   const [handleLoad] = useAction(file.markRendered);
   const [handleError] = useAction(file.discardFile);
-  const { state, progress } = file;
+  const { state, progress, password } = file;
 
   if (state.status === 'failed') {
     return <ErrorState error={state.error} onRetry={file.retryDownload} />;
@@ -33,7 +34,21 @@ export function DocumentPages({ file }: { file: DocumentFile }) {
       </Card>
     );
   }
-  return <PdfView uri={state.uri} style={styles.pages} onLoad={handleLoad} onError={handleError} />;
+  if (state.status === 'passwordRequired') {
+    return (
+      <DocumentPasswordForm hasFailed={password !== undefined} onSubmit={file.submitPassword} />
+    );
+  }
+  return (
+    <PdfView
+      uri={state.uri}
+      password={password}
+      style={styles.pages}
+      onLoad={handleLoad}
+      onPasswordRequired={file.requestPassword}
+      onError={handleError}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

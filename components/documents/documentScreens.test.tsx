@@ -6,6 +6,7 @@ import { buildDocument } from '@/test/factories/document';
 import { buildProject } from '@/test/factories/project';
 import { createTestPhone } from '@/test/createTestPhone';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
+import { enterText } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 import { TEST_PDF } from '@/test/testPdf';
@@ -95,6 +96,21 @@ describe('document viewer', () => {
 
     await screen.findByText("This file isn't a readable PDF.");
     expect(phone.deviceServices.fileStore.hasFile(getDocumentFile(payslip))).toBe(false);
+  });
+
+  test('opens an encrypted document once the password is correct', async () => {
+    const { phone } = await createLinkedPhone([payslip]);
+    const encryptedPdf = Buffer.from(`${TEST_PDF}%password 800101`);
+    phone.network.respondWith('GET', '/documents/:id/file', 200, encryptedPdf);
+    await openViewer(phone, payslip);
+    await enterText('Password', '123456');
+    await pressButton('Open document');
+    await screen.findByText(/That password isn't right/);
+
+    await enterText('Password', '800101');
+    await pressButton('Open document');
+
+    expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
   });
 
   test('opens a document that the phone has not pulled yet', async () => {

@@ -14,6 +14,13 @@ const en = {
     downloading: 'Downloading the document',
     zoomHint: 'Spread two fingers to zoom in',
   },
+  password: {
+    required: 'This document needs a password.',
+    incorrect: "That password isn't right. Try again.",
+    label: 'Password',
+    hint: "The company set it. Ask the site office if you don't know it.",
+    submit: 'Open document',
+  },
   acknowledgement: {
     action: 'Acknowledge',
     needed: 'Not acknowledged',
@@ -47,6 +54,13 @@ const ko: typeof en = {
   viewer: {
     downloading: '서류를 내려받고 있어요',
     zoomHint: '두 손가락을 벌리면 크게 보여요',
+  },
+  password: {
+    required: '비밀번호가 필요한 서류예요.',
+    incorrect: '비밀번호가 맞지 않아요. 다시 넣어 주세요.',
+    label: '비밀번호',
+    hint: '비밀번호를 모르면 현장 사무실에 물어보세요.',
+    submit: '서류 열기',
   },
   acknowledgement: {
     action: '확인했어요',

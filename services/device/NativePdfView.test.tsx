@@ -6,7 +6,7 @@ import { NativePdfView } from './NativePdfView';
 jest.mock('react-native-pdf', () => jest.fn(() => null));
 
 async function renderPdfView() {
-  const callbacks = { onLoad: jest.fn(), onError: jest.fn() };
+  const callbacks = { onLoad: jest.fn(), onPasswordRequired: jest.fn(), onError: jest.fn() };
   await render(<NativePdfView uri="file:///payslip.pdf" {...callbacks} />);
   return { ...callbacks, pdfProps: jest.mocked(Pdf).mock.lastCall[0] };
 }
@@ -32,4 +32,13 @@ test('calls only onError for a damaged document', async () => {
 
   expect(onError).toHaveBeenCalledTimes(1);
   expect(onLoad).not.toHaveBeenCalled();
+});
+
+test('calls only onPasswordRequired for an encrypted document', async () => {
+  const { pdfProps, onPasswordRequired, onError } = await renderPdfView();
+
+  pdfProps.onError(new Error('Password required or incorrect password.'));
+
+  expect(onPasswordRequired).toHaveBeenCalledTimes(1);
+  expect(onError).not.toHaveBeenCalled();
 });

@@ -3,30 +3,39 @@ import { View } from 'react-native';
 
 import type { PdfViewProps } from '@/services/device/NativePdfView';
 
-async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
+async function renderPages(uri: string, password?: string): Promise<HTMLCanvasElement[]> {
   // PDF.js is large, so it loads on first use. Metro serves a lazy module only from the preview's root.
   const { renderPdfPages } = await import('./renderPdfPages');
-  return renderPdfPages(uri);
+  return renderPdfPages(uri, password);
 }
 
-export function BrowserPdfView({ uri, style, onLoad, onError }: PdfViewProps) {
+export function BrowserPdfView({
+  uri,
+  password,
+  style,
+  onLoad,
+  onPasswordRequired,
+  onError,
+}: PdfViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const showPages = useEffectEvent((canvases: HTMLCanvasElement[]) => {
     containerRef.current?.replaceChildren(...canvases);
     onLoad();
   });
-  const reportError = useEffectEvent(onError);
+  const reportError = useEffectEvent(({ name }: Error) =>
+    name === 'PasswordException' ? onPasswordRequired() : onError(),
+  );
 
   useEffect(() => {
     let isCurrent = true;
-    renderPages(uri).then(
+    renderPages(uri, password).then(
       (canvases) => isCurrent && showPages(canvases),
-      () => isCurrent && reportError(),
+      (error: Error) => isCurrent && reportError(error),
     );
     return () => {
       isCurrent = false;
     };
-  }, [uri]);
+  }, [uri, password]);
 
   return (
     <View testID="pdf-view" style={style}>

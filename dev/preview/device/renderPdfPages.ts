@@ -3,9 +3,9 @@ import { getDocument } from 'unpdf/pdfjs';
 
 const RENDER_SCALE = 2;
 
-export async function renderPdfPages(uri: string): Promise<HTMLCanvasElement[]> {
+export async function renderPdfPages(uri: string, password?: string): Promise<HTMLCanvasElement[]> {
   const response = await fetch(uri);
-  const loadingTask = getDocument({ data: await response.arrayBuffer() });
+  const loadingTask = getDocument({ data: await response.arrayBuffer(), password });
   try {
     const pdf = await loadingTask.promise;
     const canvases: HTMLCanvasElement[] = [];
