@@ -26,9 +26,13 @@ interface DocumentUpload {
   file: Buffer;
 }
 
+const MAX_HEADER_OFFSET_BYTES = 1024;
+
 /** A truncated PDF has the header but no end-of-file marker. */
 function requirePdf(file: Buffer): void {
-  if (file.indexOf('%PDF-') !== 0 || !file.includes('%%EOF')) {
+  // Report generators can write a byte order mark or line breaks before the header.
+  const header = file.toString('utf8', 0, MAX_HEADER_OFFSET_BYTES).trimStart();
+  if (!header.startsWith('%PDF-') || !file.includes('%%EOF')) {
     throw new DomainError('pdf_invalid', 'file must be a complete PDF');
   }
 }
