@@ -1,5 +1,10 @@
 import { createPageSchema, type Page } from '@harupum/domain/lists';
-import { tbmReportSchema, type TbmInput, type TbmReport } from '@harupum/domain/tbmReport';
+import {
+  tbmReportSchema,
+  type TbmConfirmation,
+  type TbmInput,
+  type TbmReport,
+} from '@harupum/domain/tbmReport';
 import type { TeamContentQuery } from '@harupum/domain/teamContent';
 
 import { noContentSchema, type ApiClient } from '@/services/apiClient';
@@ -40,12 +45,12 @@ export function putTbmReport(
 export function putTbmConfirmation(
   apiClient: ApiClient,
   id: string,
-  revision: number,
+  confirmation: TbmConfirmation,
 ): Promise<TbmReport> {
   return apiClient.request(tbmReportSchema, {
     method: 'PUT',
     url: `${getReportUrl(id)}/confirmation`,
-    data: { revision },
+    data: confirmation,
   });
 }
 

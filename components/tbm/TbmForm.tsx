@@ -19,6 +19,7 @@ import { Screen } from '@/components/common/Screen';
 import { AttendeesField } from '@/components/tbm/AttendeesField';
 import { HazardsField } from '@/components/tbm/HazardsField';
 import { submissionFormSchema } from '@/components/tbm/tbmFormSchema';
+import { useClockedInAttendees } from '@/components/tbm/useClockedInAttendees';
 import { useDraftAutosave } from '@/components/tbm/useDraftAutosave';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useNow';
@@ -59,7 +60,8 @@ export function TbmForm({ id, project, report, onSubmitted }: TbmFormProps) {
     onSubmit: submitReport,
   });
   const { values } = form;
-  const autosave = useDraftAutosave(id, values);
+  const autosave = useDraftAutosave(id, form);
+  useClockedInAttendees(form, report === undefined);
 
   async function deleteDraft(): Promise<void> {
     // An unsaved edit would otherwise re-create the draft when the form unmounts.

@@ -15,6 +15,18 @@ const projectId = crypto.randomUUID();
 const TAB_PATH = `/project/${projectId}?tab=tbm`;
 const draft = buildTbmReport({ projectId });
 const DRAFT_PATH = `/tbm/${draft.id}`;
+const latestAttendance = {
+  clockInAt: '2026-03-08T21:40:00.000Z',
+  clockOutAt: null,
+  insideFence: true,
+  autoClosed: false,
+};
+const [presentMember, absentMember] = [
+  { name: 'Present', latestAttendance },
+  { name: 'Absent' },
+].map((fields) =>
+  buildMembership({ projectId, userId: crypto.randomUUID(), role: 'member', ...fields }),
+);
 
 async function renderTbm(path, { role = 'leader', ...records } = {}) {
   const project = buildProject({ id: projectId, type: 'team', role });
@@ -25,6 +37,14 @@ async function renderTbm(path, { role = 'leader', ...records } = {}) {
 
 async function renderNewReport(records = {}) {
   const result = await renderTbm(TAB_PATH, records);
+  await pressButton('New TBM report');
+  return result;
+}
+
+async function renderNewReportAfterClockIn() {
+  const result = await renderTbm(TAB_PATH);
+  await result.phone.runSync();
+  result.api.account.seed({ memberships: [presentMember] });
   await pressButton('New TBM report');
   return result;
 }
@@ -57,20 +77,33 @@ test('a routine report takes four taps', async () => {
 });
 
 test('attendees start as the members who clocked in today', async () => {
-  const latestAttendance = {
-    clockInAt: '2026-03-08T21:40:00.000Z',
-    clockOutAt: null,
-    insideFence: true,
-    autoClosed: false,
-  };
-  const memberships = [{ name: 'Present', latestAttendance }, { name: 'Absent' }].map((fields) =>
-    buildMembership({ projectId, userId: crypto.randomUUID(), role: 'member', ...fields }),
-  );
-
-  await renderNewReport({ memberships });
+  await renderNewReport({ memberships: [presentMember, absentMember] });
 
   expect(await screen.findByRole('checkbox', { name: /Present/ })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: /Absent/ })).not.toBeChecked();
+});
+
+test('a member who clocked in after the last sync starts as an attendee', async () => {
+  await renderNewReportAfterClockIn();
+
+  expect(await screen.findByRole('checkbox', { name: /Present/, checked: true })).toBeOnTheScreen();
+});
+
+test('a queued report is sent without an attendee who has deleted their account', async () => {
+  const { api, phone } = await renderNewReport({ memberships: [presentMember] });
+  phone.setOnline(false);
+  await enterText('Work summary', 'Strip forms');
+  await saveInBackground();
+  api.respondWith('GET', '/memberships', 200, { items: [], nextCursor: null });
+  api.respondWithError('PUT', '/tbm-reports/:id', 'member_required');
+
+  phone.setOnline(true);
+  await phone.runSync();
+
+  expect(phone.network.findRequests('PUT', '/tbm-reports/:id').at(-1).body).toMatchObject({
+    summary: 'Strip forms',
+    attendeeIds: [],
+  });
 });
 
 test('a hazard chip adds the hazard and its measure', async () => {
@@ -104,8 +137,8 @@ test('leaving the form saves the last keystrokes', async () => {
 });
 
 test('leaving an untouched form creates no draft', async () => {
-  const { phone, reportTable } = await renderNewReport();
-  await screen.findByLabelText('Work summary');
+  const { phone, reportTable } = await renderNewReportAfterClockIn();
+  await screen.findByRole('checkbox', { name: /Present/, checked: true });
 
   await pressButton('Back');
   await phone.runSync();
@@ -172,6 +205,19 @@ test('an attendee opens the card on Home and confirms offline', async () => {
   await pressButton('Confirm attendance');
 
   expect(await screen.findByText('Confirmed 07:00')).toBeOnTheScreen();
+});
+
+test('a confirmation that is sent later keeps the time of the tap', async () => {
+  const { api, phone } = await renderTbm(DRAFT_PATH, { role: 'member', tbmReports: [draft] });
+  phone.setOnline(false);
+  await pressButton('Confirm attendance');
+  await screen.findByText('Pending');
+  await api.setTime('2026-03-09T08:00:00.000Z');
+
+  phone.setOnline(true);
+  await phone.runSync();
+
+  expect(screen.getByText('Confirmed 07:00')).toBeOnTheScreen();
 });
 
 test('an attendee who confirmed an older revision reads again, and no failed item remains', async () => {

@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import type { FormikContextType } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { toast } from 'sonner-native';
@@ -19,10 +20,13 @@ interface DraftAutosave {
 }
 
 /** Saves `values` while they change, when the app leaves the foreground, and on unmount. */
-export function useDraftAutosave(id: string, values: TbmDraft): DraftAutosave {
+export function useDraftAutosave(
+  id: string,
+  { values, initialValues }: FormikContextType<TbmDraft>,
+): DraftAutosave {
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
-  const [savedDraft, setSavedDraft] = useState(values);
+  const [savedDraft = initialValues, setSavedDraft] = useState<TbmDraft>();
   const draft = draftFormSchema.safeParse(values).data;
   const hasUnsavedChanges = draft !== undefined && !isEqual(draft, savedDraft);
 

@@ -2,7 +2,13 @@ import { isEqual, uniq, xor } from 'es-toolkit';
 import { z } from 'zod';
 
 import { DomainError } from './errors.ts';
-import { dateSchema, idSchema, longTextSchema, mediumTextSchema } from './fields.ts';
+import {
+  dateSchema,
+  idSchema,
+  longTextSchema,
+  mediumTextSchema,
+  timestampSchema,
+} from './fields.ts';
 import { MAX_HAZARDS_PER_REPORT, MAX_MEMBERS_PER_PROJECT } from './limits.ts';
 
 export const tbmStatusSchema = z.enum(['draft', 'submitted']);
@@ -50,7 +56,11 @@ export const tbmSubmissionSchema = tbmFieldsSchema.extend({ summary: longTextSch
 export const tbmInputSchema = tbmFieldsSchema.partial();
 export type TbmInput = z.infer<typeof tbmInputSchema>;
 
-export const tbmConfirmationSchema = z.object({ revision: z.int().min(0) });
+export const tbmConfirmationSchema = z.object({
+  revision: z.int().min(0),
+  confirmedAt: timestampSchema.nullish().describe('The time of the tap; by default, now'),
+});
+export type TbmConfirmation = z.infer<typeof tbmConfirmationSchema>;
 
 /** The part of a report that an attendee confirms. */
 export type TbmContent = Pick<TbmReport, 'summary' | 'hazards' | 'measures'>;

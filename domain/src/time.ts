@@ -35,6 +35,12 @@ export function addMilliseconds(timestamp: string | Date, durationMs: number): s
   return new Date(new Date(timestamp).getTime() + durationMs).toISOString();
 }
 
+/** Limits a time from a phone's clock to the range in which the action can have happened. */
+export function clampTimestamp(timestamp: string, min: string, max: string): string {
+  if (timestamp > max) return max;
+  return timestamp < min ? min : timestamp;
+}
+
 export function addDays(date: string, dayCount: number): string {
   return addMilliseconds(date, dayCount * MS_PER_DAY).slice(0, 10);
 }

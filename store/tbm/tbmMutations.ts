@@ -5,7 +5,11 @@ import {
   type TbmInput,
   type TbmReport,
 } from '@harupum/domain/tbmReport';
+import { intersection } from 'es-toolkit';
 
+import type { ApiClient } from '@/services/apiClient';
+import { ApiError } from '@/services/apiErrors';
+import { fetchMemberships } from '@/services/membershipService';
 import { putTbmConfirmation, putTbmReport } from '@/services/tbmReportService';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
 import type { Records } from '@/store/sync/records';
@@ -13,11 +17,30 @@ import type { Records } from '@/store/sync/records';
 export interface TbmPayloads {
   saveTbmReport: { id: string; input: TbmInput };
   /** `projectId` and `date` describe the item to the user if it fails. */
-  confirmTbmReport: Pick<TbmReport, 'id' | 'revision' | 'projectId' | 'date'>;
+  confirmTbmReport: Pick<TbmReport, 'id' | 'revision' | 'projectId' | 'date'> & {
+    confirmedAt: string;
+  };
 }
 
 function findReport(records: Records, id: string): TbmReport | undefined {
   return records.tbmReports.find((report) => report.id === id);
+}
+
+/** Omits an attendee who has deleted their account, with whom every retry would be rejected. */
+async function sendReport(
+  apiClient: ApiClient,
+  { id, input }: TbmPayloads['saveTbmReport'],
+): Promise<TbmReport> {
+  try {
+    return await putTbmReport(apiClient, id, input);
+  } catch (error) {
+    const hasUnknownAttendee = error instanceof ApiError && error.body.code === 'member_required';
+    if (!hasUnknownAttendee || !input.attendeeIds) throw error;
+
+    const memberIds = (await fetchMemberships(apiClient)).map(({ userId }) => userId);
+    const attendeeIds = intersection(input.attendeeIds, memberIds);
+    return putTbmReport(apiClient, id, { ...input, attendeeIds });
+  }
 }
 
 export const tbmMutations: MutationHandlers<TbmPayloads> = {
@@ -35,14 +58,15 @@ export const tbmMutations: MutationHandlers<TbmPayloads> = {
       if (stored) Object.assign(stored, report);
       else records.tbmReports.push(report);
     },
-    sendRequest: (apiClient, { id, input }) => putTbmReport(apiClient, id, input),
+    sendRequest: sendReport,
   },
   confirmTbmReport: {
-    applyChange(records, { id, revision }, { userId, createdAt }) {
+    applyChange(records, { id, revision, confirmedAt }, { userId }) {
       const stored = findReport(records, id);
       if (stored?.revision !== revision) return;
-      Object.assign(stored, addConfirmation(stored, userId, createdAt));
+      Object.assign(stored, addConfirmation(stored, userId, confirmedAt));
     },
-    sendRequest: (apiClient, { id, revision }) => putTbmConfirmation(apiClient, id, revision),
+    sendRequest: (apiClient, { id, revision, confirmedAt }) =>
+      putTbmConfirmation(apiClient, id, { revision, confirmedAt }),
   },
 };

@@ -43,10 +43,9 @@ export function submitTbmReport(id: string, draft: TbmDraft): AppThunk {
 }
 
 export function confirmTbmReport({ id, revision, projectId, date }: TbmReport): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(
-      enqueueMutations([{ type: 'confirmTbmReport', payload: { id, revision, projectId, date } }]),
-    );
+  return async (dispatch, getState, { timeSource }) => {
+    const payload = { id, revision, projectId, date, confirmedAt: timeSource.now().toISOString() };
+    await dispatch(enqueueMutations([{ type: 'confirmTbmReport', payload }]));
     // A rejected confirmation of an older revision can never succeed, and this one replaces it.
     const outdatedItems = selectFailedItems(getState()).filter(({ mutations }) =>
       mutations.some(({ type, payload }) => type === 'confirmTbmReport' && payload.id === id),

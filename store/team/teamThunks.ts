@@ -4,6 +4,8 @@ import type { Membership, MembershipParams } from '@harupum/domain/membership';
 import { deleteInvite, deleteProjectInvites, postInvite } from '@/services/inviteService';
 import { deleteMembership, patchMembership, postMembership } from '@/services/membershipService';
 import { runOnlineAction } from '@/store/sync/runOnlineAction';
+import { runSync } from '@/store/sync/runSync';
+import { selectClockedInUserIds } from '@/store/team/teamSelectors';
 import type { AppThunk } from '@/store/types';
 
 export function createInvite(projectId: string): AppThunk<Promise<Invite>> {
@@ -29,4 +31,15 @@ export function endMembership(member: MembershipParams): AppThunk<Promise<null>>
 
 export function transferLeaderRole(member: MembershipParams): AppThunk<Promise<Membership>> {
   return runOnlineAction((apiClient) => patchMembership(apiClient, member, 'leader'));
+}
+
+/** Without a connection, resolves to the members who had clocked in at the last sync. */
+export function fetchClockedInUserIds(
+  projectId: string,
+  date: string,
+): AppThunk<Promise<string[]>> {
+  return async (dispatch, getState) => {
+    await dispatch(runSync());
+    return selectClockedInUserIds(getState(), projectId, date);
+  };
 }

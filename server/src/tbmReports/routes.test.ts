@@ -128,6 +128,16 @@ test('a repeated confirmation keeps the first time', async () => {
   assert.deepEqual((await confirmReport(member, report)).json(), firstResponse.json());
 });
 
+test('a confirmation stores the time of an offline tap', async () => {
+  const { member, url } = await createTeamWithReport();
+  const confirmedAt = '2026-03-09T09:05:00.000Z';
+  timeSource.set('2026-03-10T09:00:00Z');
+
+  await member.put(`${url}/confirmation`, { revision: 1, confirmedAt });
+
+  assert.equal((await member.get(url)).json().attendees[1].confirmedAt, confirmedAt);
+});
+
 test('a member who is not an attendee cannot confirm', async () => {
   const { member, report } = await createTeamWithReport({ attendeeIds: [] });
 

@@ -74,7 +74,7 @@ export function registerTbmReportRoutes(app: App, context: ServerContext): void 
     },
     ({ userId, params: { id }, body }) =>
       runTransaction(context, (transaction) =>
-        confirmTbmReport({ transaction, context, userId, id }, body.revision),
+        confirmTbmReport({ transaction, context, userId, id }, body),
       ),
   );
 

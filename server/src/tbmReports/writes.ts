@@ -7,9 +7,11 @@ import {
   reviseTbmReport,
   shouldRequestConfirmation,
   tbmFieldsSchema,
+  type TbmConfirmation,
   type TbmInput,
   type TbmReport,
 } from '@harupum/domain/tbmReport';
+import { clampTimestamp } from '@harupum/domain/time';
 
 import { lockProjectAccess, type ProjectAction } from '../access/projectAccess.ts';
 import type { ServerContext } from '../context.ts';
@@ -87,7 +89,10 @@ export async function saveTbmReport(write: ReportWrite, input: TbmInput): Promis
   return report;
 }
 
-export async function confirmTbmReport(write: ReportWrite, revision: number): Promise<TbmReport> {
+export async function confirmTbmReport(
+  write: ReportWrite,
+  { revision, confirmedAt }: TbmConfirmation,
+): Promise<TbmReport> {
   const { transaction, context, userId, id } = write;
   const projectId = await findTbmProjectId(transaction, id);
   const stored = projectId && (await lockReport(write, projectId, 'writeAsMember')).stored;
@@ -101,10 +106,11 @@ export async function confirmTbmReport(write: ReportWrite, revision: number): Pr
   }
   if (stored.confirmedIds.includes(userId)) return stored;
 
-  const confirmedAt = context.timeSource.now().toISOString();
-  await storeConfirmation(transaction, { reportId: id, userId }, confirmedAt);
+  const now = context.timeSource.now().toISOString();
+  const timestamp = confirmedAt ? clampTimestamp(confirmedAt, stored.createdAt, now) : now;
+  await storeConfirmation(transaction, { reportId: id, userId }, timestamp);
   publishReportUpdate(write, stored.projectId);
-  return addConfirmation(stored, userId, confirmedAt);
+  return addConfirmation(stored, userId, timestamp);
 }
 
 export async function deleteTbmDraft(write: ReportWrite): Promise<void> {

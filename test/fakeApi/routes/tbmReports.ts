@@ -4,6 +4,7 @@ import {
   mergeTbmFields,
   requireIdenticalSubmission,
   reviseTbmReport,
+  tbmConfirmationSchema,
   tbmInputSchema,
   type TbmReport,
 } from '@harupum/domain/tbmReport';
@@ -41,9 +42,10 @@ export const routes: FakeRoutes = {
     return reports.put(reviseTbmReport(stored, fields, { id, timestamp: now, members }));
   },
 
-  'PUT /tbm-reports/:id/confirmation': ({ account, getParam, now }) => {
+  'PUT /tbm-reports/:id/confirmation': ({ account, getParam, body, now }) => {
     const reports = account.getTable<TbmReport>('tbmReports');
-    return reports.put(addConfirmation(reports.get(getParam('id')), account.user.id, now));
+    const confirmedAt = tbmConfirmationSchema.parse(body).confirmedAt ?? now;
+    return reports.put(addConfirmation(reports.get(getParam('id')), account.user.id, confirmedAt));
   },
 
   'DELETE /tbm-reports/:id': ({ account, getParam }) =>
