@@ -1,5 +1,11 @@
 import { createPageSchema, type Page } from '@harupum/domain/lists';
-import { taskSchema, type Task, type TaskInput, type TaskQuery } from '@harupum/domain/task';
+import {
+  taskSchema,
+  type Task,
+  type TaskInput,
+  type TaskQuery,
+  type TaskStatusInput,
+} from '@harupum/domain/task';
 
 import { noContentSchema, type ApiClient } from '@/services/apiClient';
 import { fetchAllPages } from '@/services/fetchAllPages';
@@ -23,12 +29,12 @@ export function putTask(apiClient: ApiClient, id: string, input: TaskInput): Pro
 export function putTaskStatus(
   apiClient: ApiClient,
   id: string,
-  status: Task['status'],
+  input: TaskStatusInput,
 ): Promise<Task> {
   return apiClient.request(taskSchema, {
     method: 'PUT',
     url: `/tasks/${id}/status`,
-    data: { status },
+    data: input,
   });
 }
 

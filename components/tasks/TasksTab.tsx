@@ -8,6 +8,7 @@ import {
 } from '@harupum/domain/task';
 import { canEditTeamContent } from '@harupum/domain/teamContent';
 import { addDays } from '@harupum/domain/time';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,12 +28,21 @@ export function TasksTab({ project }: { project: Project }) {
   const { t } = useTranslation('tasks');
   const today = useToday();
   const refreshAction = useRefreshAction(t('empty.refresh'));
-  const [timeframe, setTimeframe] = useState<TaskTimeframe>('today');
+  // A push message names its task, which may be due on a later day.
+  const { taskId } = useLocalSearchParams<{ taskId?: string }>();
+  const [selectedTimeframe, setSelectedTimeframe] = useState<TaskTimeframe>('today');
   const [openForm, setOpenForm] = useState<{ task?: Task } | null>(null);
   const projectTasks = useAppSelector((state) => selectProjectTasks(state, project.id));
 
   const canEdit = canEditTeamContent(project);
   const addAction: ButtonAction = { label: t('add'), icon: 'add', onPress: () => setOpenForm({}) };
+  function selectTimeframe(value: TaskTimeframe): void {
+    setSelectedTimeframe(value);
+    if (taskId) router.setParams({ taskId: undefined });
+  }
+
+  const linkedTask = projectTasks.find(({ id }) => id === taskId);
+  const timeframe = linkedTask ? getTaskTimeframe(linkedTask, today) : selectedTimeframe;
   const tasks = filterByTimeframe(projectTasks, timeframe, today);
   const sourceGroups = taskSourceSchema.options.map((source) => ({
     title: project.type === 'personal' ? t('personalTasks') : t(`sources.${source}`),
@@ -54,7 +64,7 @@ export function TasksTab({ project }: { project: Project }) {
               label={t('timeframe')}
               options={TASK_TIMEFRAMES.map((value) => ({ value, label: t(`timeframes.${value}`) }))}
               value={timeframe}
-              onChange={setTimeframe}
+              onChange={selectTimeframe}
             />
             {canEdit && tasks.length > 0 && <Button {...addAction} variant="tinted" />}
           </>
@@ -73,7 +83,7 @@ export function TasksTab({ project }: { project: Project }) {
           project={project}
           task={openForm.task}
           defaultDueDate={timeframe === 'upcoming' ? addDays(today, 1) : today}
-          onSaved={(task) => setTimeframe(getTaskTimeframe(task, today))}
+          onSaved={(task) => selectTimeframe(getTaskTimeframe(task, today))}
           onClose={() => setOpenForm(null)}
         />
       )}

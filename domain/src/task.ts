@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema, shortTextSchema } from './fields.ts';
+import { dateSchema, idSchema, shortTextSchema, timestampSchema } from './fields.ts';
 import type { Membership } from './membership.ts';
 import { teamContentQuerySchema } from './teamContent.ts';
 import { getWorkDate } from './time.ts';
@@ -29,10 +29,16 @@ export const taskFieldsSchema = z.object({
 });
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 
+export const taskProjectSchema = taskFieldsSchema.pick({ projectId: true });
+
 export const taskInputSchema = taskFieldsSchema.partial();
 export type TaskInput = z.infer<typeof taskInputSchema>;
 
-export const taskStatusInputSchema = z.object({ status: taskStatusSchema });
+export const taskStatusInputSchema = z.object({
+  status: taskStatusSchema,
+  doneAt: timestampSchema.nullish().describe('The time of the tap; by default, now'),
+});
+export type TaskStatusInput = z.infer<typeof taskStatusInputSchema>;
 
 /** `from` and `to` apply to `dueDate`. */
 export const taskQuerySchema = teamContentQuerySchema.extend({

@@ -14,5 +14,8 @@ export function removeTask(id: string): AppThunk<Promise<null>> {
 }
 
 export function saveTaskStatus({ id, projectId, title }: Task, status: Task['status']): AppThunk {
-  return enqueueMutations([{ type: 'saveTaskStatus', payload: { id, status, projectId, title } }]);
+  return (dispatch, _getState, { timeSource }) => {
+    const payload = { id, status, projectId, title, changedAt: timeSource.now().toISOString() };
+    return dispatch(enqueueMutations([{ type: 'saveTaskStatus', payload }]));
+  };
 }

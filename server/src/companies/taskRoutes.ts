@@ -1,7 +1,7 @@
 import { companyListQuerySchema } from '@harupum/domain/company';
 import { idParamsSchema } from '@harupum/domain/fields';
 import { createPageSchema } from '@harupum/domain/lists';
-import { taskFieldsSchema, taskInputSchema, taskSchema } from '@harupum/domain/task';
+import { taskInputSchema, taskProjectSchema, taskSchema } from '@harupum/domain/task';
 
 import {
   lockLinkedProject,
@@ -14,8 +14,6 @@ import { createNotFoundError } from '../http/errors.ts';
 import { noContentSchema } from '../http/responses.ts';
 import { findTask, listTasks } from '../tasks/queries.ts';
 import { deleteTask, saveTask } from '../tasks/writes.ts';
-
-const taskProjectSchema = taskFieldsSchema.pick({ projectId: true });
 
 export function registerCompanyTaskRoutes(app: App, context: ServerContext): void {
   app.get(

@@ -2,7 +2,7 @@ import type { Language, NotificationSettings } from '@harupum/domain/account';
 
 /** What happened. The recipient's language and switches are read at delivery. */
 export type PushNotification = { projectId: string } & (
-  | { type: 'taskAssigned'; source: 'team' | 'company'; title: string }
+  | { type: 'taskAssigned'; taskId: string; source: 'team' | 'company'; title: string }
   | { type: 'issuePhoto'; caption: string }
   | { type: 'tbmToConfirm'; reportId: string }
   | {
@@ -42,7 +42,7 @@ export function getPushContent(notification: PushNotification): PushContent {
       return {
         setting: 'tasks',
         isTeamContent: true,
-        url: `${projectPath}?tab=tasks`,
+        url: `${projectPath}?tab=tasks&taskId=${notification.taskId}`,
         texts: {
           ko: { title: TASK_TITLES[notification.source].ko, body: notification.title },
           en: { title: TASK_TITLES[notification.source].en, body: notification.title },

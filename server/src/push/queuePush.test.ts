@@ -22,7 +22,7 @@ import { memberships } from '../memberships/table.ts';
 import { deliverPushJob } from './deliverPushJob.ts';
 import { queuePush } from './queuePush.ts';
 
-const TASK_ASSIGNED = { type: 'taskAssigned', source: 'team', title: '3층 배근' };
+const TASK_ASSIGNED = { type: 'taskAssigned', taskId: 'TASK', source: 'team', title: '3층 배근' };
 const DOCUMENT_ISSUED = { type: 'documentIssued', documentId: 'D', documentType: 'payslip' };
 
 function queueNotification(recipients, notification = DOCUMENT_ISSUED, projectId = randomUUID()) {
@@ -39,7 +39,7 @@ async function createRecipient() {
 }
 
 for (const [notification, setting, expectedUrl] of [
-  [TASK_ASSIGNED, 'tasks', '/project/ID?tab=tasks'],
+  [TASK_ASSIGNED, 'tasks', '/project/ID?tab=tasks&taskId=TASK'],
   [{ type: 'issuePhoto', caption: '' }, 'issuePhotos', '/project/ID?tab=photos'],
   [{ type: 'tbmToConfirm', reportId: 'R' }, 'tbmReports', '/tbm/R'],
   [DOCUMENT_ISSUED, 'documents', '/document/D'],

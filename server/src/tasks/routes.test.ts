@@ -18,6 +18,7 @@ import {
 import { createLinkedTeam, unverifyCompany } from '../../../test/server/company.ts';
 import { listItems } from '../../../test/server/journal.ts';
 import { deliverPushMessages, registerTestPushToken } from '../../../test/server/push.ts';
+import { getMembershipUrl } from '../../../test/server/team.ts';
 import { createTestTask, putNewTask, testEachCaller } from '../../../test/server/teamContent.ts';
 import { TASK_PAGE_SIZE } from './queries.ts';
 import { tasks } from './table.ts';
@@ -157,6 +158,33 @@ test('a repeated Done keeps the first doneAt', async () => {
   timeSource.set('2026-03-10T09:00:00Z');
 
   assert.equal((await putStatus(team.member, task)).json().doneAt, NOW);
+});
+
+const RECEIVED_AT = '2026-03-10T09:00:00.000Z';
+
+for (const [description, doneAt, expectedDoneAt] of [
+  ['the time of an offline tap', '2026-03-09T10:00:00.000Z', '2026-03-09T10:00:00.000Z'],
+  ["no time before the task's creation", '2026-01-01T00:00:00.000Z', NOW],
+  ['no future time', '2026-12-01T00:00:00.000Z', RECEIVED_AT],
+]) {
+  test(`Done stores ${description}`, async () => {
+    const team = await createTestTeam();
+    const task = await createTestTask(team);
+    timeSource.set(RECEIVED_AT);
+
+    const response = await team.member.put(`/tasks/${task.id}/status`, { status: 'done', doneAt });
+
+    assert.equal(response.json().doneAt, expectedDoneAt);
+  });
+}
+
+test("reopening a former member's task unassigns it", async () => {
+  const team = await createTestTeam();
+  const task = await createTestTask(team);
+  await putStatus(team.member, task);
+  await team.member.delete(getMembershipUrl(team.project, team.member));
+
+  assert.equal((await putStatus(team.leader, task, 'open')).json().assigneeId, null);
 });
 
 test('Done can be undone', async () => {

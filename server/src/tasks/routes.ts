@@ -2,8 +2,8 @@ import { idParamsSchema } from '@harupum/domain/fields';
 import { createPageSchema } from '@harupum/domain/lists';
 import { isLinkedProject } from '@harupum/domain/project';
 import {
-  taskFieldsSchema,
   taskInputSchema,
+  taskProjectSchema,
   taskQuerySchema,
   taskSchema,
   taskStatusInputSchema,
@@ -16,8 +16,6 @@ import { noContentSchema } from '../http/responses.ts';
 import { findTask, listTasks } from './queries.ts';
 import { lockTaskForEdit, lockTaskForStatus } from './taskAccess.ts';
 import { deleteTask, saveTask, saveTaskStatus } from './writes.ts';
-
-const projectKeySchema = taskFieldsSchema.pick({ projectId: true });
 
 export function registerTaskRoutes(app: App, context: ServerContext): void {
   app.get(
@@ -54,7 +52,7 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     ({ userId, params: { id }, body }) =>
       runTransaction(context, async (transaction) => {
         const stored = await findTask(transaction, id);
-        const { projectId } = projectKeySchema.parse({ ...stored, ...body });
+        const { projectId } = taskProjectSchema.parse({ ...stored, ...body });
         const source = stored?.source ?? 'team';
         const project = await lockTaskForEdit(transaction, userId, { projectId, source });
         return saveTask(transaction, context, { id, source, project, authorId: userId }, body);
@@ -74,7 +72,7 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     ({ userId, params, body }) =>
       runTransaction(context, async (transaction) => {
         const task = await lockTaskForStatus(transaction, userId, params.id);
-        return saveTaskStatus(transaction, task, body.status, context.timeSource.now());
+        return saveTaskStatus(transaction, task, body, context.timeSource.now());
       }),
   );
 

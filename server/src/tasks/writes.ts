@@ -1,6 +1,13 @@
 // The caller of each function has locked the task's project and authorized the write.
 import { DomainError } from '@harupum/domain/errors';
-import { getDoneAt, mergeTask, type Task, type TaskInput } from '@harupum/domain/task';
+import {
+  getDoneAt,
+  mergeTask,
+  type Task,
+  type TaskInput,
+  type TaskStatusInput,
+} from '@harupum/domain/task';
+import { clampTimestamp } from '@harupum/domain/time';
 
 import type { ServerContext } from '../context.ts';
 import type { Transaction } from '../database/transaction.ts';
@@ -12,6 +19,13 @@ import { deleteTaskRow, findTask, upsertTask } from './queries.ts';
 
 function publishTaskUpdate(transaction: Transaction, { id, projectId }: Task): void {
   publishEvent(transaction, { projectId }, { type: 'task.updated', projectId, id });
+}
+
+async function hasValidAssignee(
+  transaction: Transaction,
+  { projectId, assigneeId }: Task,
+): Promise<boolean> {
+  return assigneeId === null || isCurrentMember(transaction, { projectId, userId: assigneeId });
 }
 
 interface TaskWrite extends Pick<Task, 'id' | 'source'> {
@@ -36,13 +50,14 @@ export async function saveTask(
 
   const { assigneeId, title } = task;
   if (assigneeId !== null && assigneeId !== stored?.assigneeId) {
-    if (!(await isCurrentMember(transaction, { projectId, userId: assigneeId }))) {
+    if (!(await hasValidAssignee(transaction, task))) {
       throw new DomainError('member_required', `assigneeId ${assigneeId} must be a current member`);
     }
     if (assigneeId !== authorId) {
       queuePush(context, transaction, [assigneeId], {
         type: 'taskAssigned',
         projectId,
+        taskId: id,
         source,
         title,
       });
@@ -56,10 +71,14 @@ export async function saveTask(
 export async function saveTaskStatus(
   transaction: Transaction,
   stored: Task,
-  status: Task['status'],
+  { status, doneAt }: TaskStatusInput,
   now: Date,
 ): Promise<Task> {
-  const task = { ...stored, status, doneAt: getDoneAt(stored, status, now.toISOString()) };
+  const receivedAt = now.toISOString();
+  const timestamp = doneAt ? clampTimestamp(doneAt, stored.createdAt, receivedAt) : receivedAt;
+  const task = { ...stored, status, doneAt: getDoneAt(stored, status, timestamp) };
+  // A done task keeps an assignee who has left, until it is reopened.
+  if (status === 'open' && !(await hasValidAssignee(transaction, task))) task.assigneeId = null;
   await upsertTask(transaction, task);
   publishTaskUpdate(transaction, task);
   return task;

@@ -34,8 +34,8 @@ export const routes: FakeRoutes = {
   'PUT /tasks/:id/status': ({ account, getParam, body, now }) => {
     const tasks = account.getTable<Task>('tasks');
     const task = tasks.get(getParam('id'));
-    const { status } = taskStatusInputSchema.parse(body);
-    return tasks.put({ ...task, status, doneAt: getDoneAt(task, status, now) });
+    const { status, doneAt } = taskStatusInputSchema.parse(body);
+    return tasks.put({ ...task, status, doneAt: getDoneAt(task, status, doneAt ?? now) });
   },
 
   'DELETE /tasks/:id': ({ account, getParam }) => account.getTable('tasks').delete(getParam('id')),
