@@ -12,6 +12,8 @@ const ACCEPTED_INPUTS = {
   'an https link': 'https://harupum.test/join/ABCD2345',
   'a link with a query': 'https://harupum.test/join/abcd2345/?from=messenger',
   'an app link': 'harupum://join/ABCD2345',
+  'directional marks': '\u2066ABCD2345\u2069',
+  'one line of a shared message': '초대 코드: ABCD-2345',
   'a whole shared message': '초대 코드: ABCD-2345\nhttps://harupum.test/join/ABCD2345',
 };
 

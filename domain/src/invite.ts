@@ -10,15 +10,16 @@ export const INVITE_VALID_DAYS = 7;
 
 const CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
 const LINK_PATTERN = /\/join\/([\w-]+)/i;
-// White space, zero-width spaces, and the hyphens and dashes that keyboards substitute.
-const SEPARATOR_PATTERN = /[\s\u200B\u2010-\u2015\u2212-]/g;
+const LABELLED_CODE_PATTERN = /:\s*(\w{4}-\w{4})(?![\w-])/;
+// White space, invisible formatting marks, and the hyphens and dashes that keyboards substitute.
+const SEPARATOR_PATTERN = /[\s\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2010-\u2015\u2212-]/g;
 
 function normalizeInviteCode(text: string): string {
-  const typedCode = LINK_PATTERN.exec(text)?.[1] ?? text;
+  const typedCode = (LINK_PATTERN.exec(text) ?? LABELLED_CODE_PATTERN.exec(text))?.[1] ?? text;
   return typedCode.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
 }
 
-/** Accepts any letter case, spaces and hyphens, and any text that contains an invite link. */
+/** Accepts any letter case, spaces and hyphens, and a message with a link or a labelled code. */
 export const inviteCodeSchema = z
   .string()
   .overwrite(normalizeInviteCode)
