@@ -32,7 +32,7 @@ const en = {
     type: 'Type',
     typeHints: {
       personal: 'Only you use it. It can become a team project later.',
-      team: "A team project can't become personal again.",
+      team: "Members see the site and this daily wage. A team project can't become personal again.",
     },
     startDate: 'Start date',
     endDate: 'End date',
@@ -114,7 +114,7 @@ const ko: typeof en = {
     type: '종류',
     typeHints: {
       personal: '나 혼자 써요. 나중에 팀 현장으로 바꿀 수 있어요.',
-      team: '팀 현장은 개인 현장으로 되돌릴 수 없어요.',
+      team: '팀원도 현장 위치와 이 일당을 볼 수 있어요. 팀 현장은 개인 현장으로 되돌릴 수 없어요.',
     },
     startDate: '시작일',
     endDate: '종료일',
