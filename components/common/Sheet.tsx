@@ -1,7 +1,6 @@
 import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -11,11 +10,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/common/AppModal';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Column';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
-import { Toaster } from '@/components/common/Toaster';
+import { SheetScrollView } from '@/components/common/SheetScrollView';
 import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 
 const SLIDE_DISTANCE = 240;
@@ -75,27 +75,18 @@ function SheetModal(panelProps: SheetPanelProps) {
   const topPanel = nestedPanel ?? panelProps;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={topPanel.title}
-      onRequestClose={() => topPanel.onClose()}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
-        <View aria-hidden={nestedPanel !== null} collapsable={false} style={styles.container}>
-          <NestedPanelContext value={setNestedPanel}>
-            <SheetPanel {...panelProps} />
-          </NestedPanelContext>
+    <AppModal transparent label={topPanel.title} onClose={topPanel.onClose}>
+      <View aria-hidden={nestedPanel !== null} collapsable={false} style={styles.scrim}>
+        <NestedPanelContext value={setNestedPanel}>
+          <SheetPanel {...panelProps} />
+        </NestedPanelContext>
+      </View>
+      {nestedPanel && (
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <SheetPanel {...nestedPanel} />
         </View>
-        {nestedPanel && (
-          <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-            <SheetPanel {...nestedPanel} />
-          </View>
-        )}
-        <Toaster inModal />
-      </GestureHandlerRootView>
-    </Modal>
+      )}
+    </AppModal>
   );
 }
 
@@ -124,7 +115,6 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps) {
         style={[styles.dismissArea, { minHeight: insets.top + spacing.xxl }]}
       />
       <Animated.View
-        onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, slideStyle]}
       >
         <Row justify="space-between" style={styles.header}>
@@ -133,13 +123,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps) {
           </AppText>
           <IconButton icon="close" label={t('close')} tone="neutral" onPress={onClose} />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
         {footer ? (
           <Column gap="sm" style={styles.footer}>
             {footer}
@@ -164,11 +148,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   header: { paddingTop: spacing.lg, paddingLeft: spacing.xl, paddingRight: spacing.md },
-  body: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 });

@@ -1,15 +1,14 @@
 import type { Coordinates } from '@harupum/domain/geofence';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 
+import { AppModal } from '@/components/common/AppModal';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
-import { Toaster } from '@/components/common/Toaster';
 import { LocationFailureBanner } from '@/components/map/LocationFailureBanner';
 import { createCamera, isOnMap, type Viewport } from '@/components/map/mapCamera';
 import { SiteMap } from '@/components/map/SiteMap';
@@ -71,50 +70,41 @@ export function SitePointPicker({
   );
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('title')}
-      onRequestClose={() => onClose()}
-    >
-      <GestureHandlerRootView>
-        <Screen
-          title={t('title')}
-          showBackButton={false}
-          headerAction={<IconButton icon="close" label={t('common:close')} onPress={onClose} />}
-          subheader={
-            <AppText
-              variant="caption"
-              tone="secondary"
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {t('hint')}
-            </AppText>
-          }
-          scrollable={false}
-          footer={footer}
-        >
-          <SiteMap
-            viewport={viewport}
-            sitePoint={sitePoint}
-            geofenceM={geofenceM}
-            onViewportChange={setViewport}
-            onTap={setSelectedPoint}
-          />
+    <AppModal animationType="slide" label={t('title')} onClose={onClose}>
+      <Screen
+        title={t('title')}
+        showBackButton={false}
+        headerAction={<IconButton icon="close" label={t('common:close')} onPress={onClose} />}
+        subheader={
           <AppText
-            variant="small"
+            variant="caption"
             tone="secondary"
-            align="right"
-            allowFontScaling={false}
-            style={styles.credit}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
-            {t('credit')}
+            {t('hint')}
           </AppText>
-        </Screen>
-        <Toaster inModal />
-      </GestureHandlerRootView>
-    </Modal>
+        }
+        scrollable={false}
+        footer={footer}
+      >
+        <SiteMap
+          viewport={viewport}
+          sitePoint={sitePoint}
+          geofenceM={geofenceM}
+          onViewportChange={setViewport}
+          onTap={setSelectedPoint}
+        />
+        <AppText
+          variant="small"
+          tone="secondary"
+          align="right"
+          allowFontScaling={false}
+          style={styles.credit}
+        >
+          {t('credit')}
+        </AppText>
+      </Screen>
+    </AppModal>
   );
 }
 

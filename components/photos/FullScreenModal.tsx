@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/common/AppModal';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Column';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
-import { Toaster } from '@/components/common/Toaster';
 import { colors, spacing } from '@/constants/theme';
 
 interface FullScreenModalProps {
@@ -24,17 +23,9 @@ export function FullScreenModal({ title, onClose, children, footer }: FullScreen
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <AppModal label={title} onClose={onClose}>
       <StatusBar barStyle="light-content" />
-      <GestureHandlerRootView
-        onAccessibilityEscape={onClose}
-        style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
+      <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row justify="space-between" style={styles.bar}>
           <AppText variant="bodyBold" tone="inverse" role="heading" aria-live="polite" tabular>
             {title}
@@ -49,9 +40,8 @@ export function FullScreenModal({ title, onClose, children, footer }: FullScreen
         </Row>
         <View style={styles.content}>{children}</View>
         <Column style={styles.bar}>{footer}</Column>
-        <Toaster inModal />
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </AppModal>
   );
 }
 

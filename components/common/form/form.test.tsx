@@ -3,6 +3,7 @@ import { fireEvent, render, screen, userEvent } from '@testing-library/react-nat
 import { ExpoRoot, Link, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { FormikProvider } from 'formik';
+import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { AppProviders } from '@/components/AppProviders';
@@ -144,6 +145,17 @@ describe('fields', () => {
 
     expect(screen.getByRole('switch', { name: 'Recruiting' })).toBeChecked();
   });
+});
+
+test('a sheet scrolls to the focused input when the keyboard has opened', async () => {
+  await openForm({ isSheet: true });
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+    measureLayout: (_ancestor, onSuccess) => onSuccess(0, 300),
+  });
+
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 252 });
 });
 
 describe('submitting', () => {
