@@ -9,6 +9,7 @@ import { CLOSE_CODES } from '@harupum/domain/realtime';
 import { requireSuccess } from '../../../dev/api/ApiClient.ts';
 import { waitUntil } from '../../waitUntil.ts';
 import { context, server } from '../fixtures.ts';
+import { buildSampleRequest, SAMPLE_REQUESTS } from '../sampleRequests.ts';
 import { TestSocket } from '../TestSocket.ts';
 import { omitSyncState, readStoredData } from './readStoredData.ts';
 import {
@@ -20,7 +21,6 @@ import {
 } from './requestVariants.ts';
 import { listFields, listIdFields, listRoutes } from './routeFields.ts';
 import { createSampleData } from './sampleData.ts';
-import { buildSampleRequest, SAMPLE_REQUESTS } from './sampleRequests.ts';
 import { listUnexpectedResponses, sendRequest } from './sendRequest.ts';
 
 const MESSAGE_TOO_BIG = 1009;
@@ -48,7 +48,7 @@ test('every route has a sample request', async () => {
 
 for (const route of routesWithInput) {
   test(`${route} rejects invalid input and changes nothing`, async () => {
-    const variants = listInvalidVariants(await buildSampleRequest(route, sharedData));
+    const variants = listInvalidVariants(buildSampleRequest(route, sharedData));
     const expectedData = await readStoredData();
 
     const unexpectedResponses = await listUnexpectedResponses(variants, isClientError);
@@ -61,10 +61,7 @@ for (const route of routesWithInput) {
 for (const route of routesWithIds) {
   test(`${route} changes nothing with another user's ids`, async () => {
     const callerId = sharedData.leader.id;
-    const variants = await listForeignIdVariants(
-      await buildSampleRequest(route, sharedData),
-      otherData,
-    );
+    const variants = listForeignIdVariants(buildSampleRequest(route, sharedData), otherData);
     const expectedData = omitSyncState(await readStoredData(), callerId);
 
     const unexpectedResponses = await listUnexpectedResponses(variants, isNotServerError);

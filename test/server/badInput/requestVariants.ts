@@ -11,7 +11,7 @@ import {
   listInvalidTextValues,
 } from './fieldValues.ts';
 import { listFields, listIdFields } from './routeFields.ts';
-import { buildSampleRequest } from './sampleRequests.ts';
+import { buildSampleRequest } from '../sampleRequests.ts';
 
 const JSON_TYPE = 'application/json';
 export const FORM_TYPE = 'multipart/form-data; boundary=b';
@@ -95,8 +95,8 @@ export function listBoundaryVariants(request) {
 }
 
 /** Replaces each id, and then all ids, with the id of the same kind in `otherData`. */
-export async function listForeignIdVariants(request, otherData) {
-  const otherRequest = await buildSampleRequest(request.route, otherData);
+export function listForeignIdVariants(request, otherData) {
+  const otherRequest = buildSampleRequest(request.route, otherData);
   // A sample upload has a new id, which belongs to nobody.
   if (otherRequest.form) otherRequest.form.id = otherData[otherRequest.recordName].id;
   const replaceId = (variant, field) =>

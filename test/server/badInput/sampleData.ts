@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+import { SIGN_IN_CODE_TTL_MS } from '@harupum/domain/auth';
+import { addMilliseconds } from '@harupum/domain/time';
+import { replaceCode } from '@harupum/server/auth/queries';
+
 import { requireSuccess } from '../../../dev/api/ApiClient.ts';
 import { createTestDocument } from '../company.ts';
 import {
   createTestCompany,
   createTestProject,
+  database,
   generateEmailAddress,
-  server,
-  signedOut,
+  NOW,
 } from '../fixtures.ts';
 import {
   createTestAttendance,
@@ -20,10 +24,10 @@ import { createTestPhoto } from '../photos.ts';
 import { createTestInvite } from '../team.ts';
 import { createTestReport, createTestTask } from '../teamContent.ts';
 
-export async function requestSignInCode() {
-  const identifier = generateEmailAddress();
-  await requireSuccess(signedOut.post('/auth/request', { identifier }));
-  return { identifier, code: server.outbox.findLastCode(identifier) };
+async function createSignInCode() {
+  const verification = { identifier: generateEmailAddress(), code: '123456' };
+  await replaceCode(database, verification, addMilliseconds(NOW, SIGN_IN_CODE_TTL_MS));
+  return verification;
 }
 
 /** Creates a linked team with one record of every kind. */
@@ -38,6 +42,8 @@ export async function createSampleData() {
     ...team,
     projectId: project.id,
     company,
+    codeRequest: { identifier: generateEmailAddress() },
+    codeVerification: await createSignInCode(),
     unlinkedProject,
     entry,
     attendance: await createTestAttendance(worker),

@@ -1,41 +1,86 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_PDF_BYTES, MAX_PHOTO_BYTES } from '@harupum/domain/limits';
+import { addDays, getPeriod } from '@harupum/domain/time';
+import sharp from 'sharp';
 
-import { LISTING_TERMS } from '../../listingTerms.ts';
-import { TEST_PDF } from '../../testPdf.ts';
-import { generateEmailAddress, NOW, TODAY } from '../fixtures.ts';
-import { createTestImage } from '../photos.ts';
-import { requestSignInCode } from './sampleData.ts';
+import { LISTING_TERMS } from '../listingTerms.ts';
+import { TEST_PDF } from '../testPdf.ts';
+import type { RouteRequest } from './encodeRequest.ts';
 
-const JPEG = await createTestImage(8, 6).jpeg().toBuffer();
+type RecordName =
+  | 'project'
+  | 'unlinkedProject'
+  | 'member'
+  | 'entry'
+  | 'attendance'
+  | 'expense'
+  | 'payment'
+  | 'photo'
+  | 'task'
+  | 'companyTask'
+  | 'report'
+  | 'document'
+  | 'listing'
+  | 'application';
 
-const buildEmptyRequest = () => ({});
-const buildProjectQuery = ({ projectId }) => ({ query: { projectId } });
-const buildInvitePath = ({ invite }) => ({ path: { code: invite.code } });
-const buildMembershipPath = ({ projectId, member }) => ({ path: { projectId, userId: member.id } });
-const buildTaskBody = ({ projectId, member }) => ({
+/** A linked team with one record of every kind. The journal records are the leader's. */
+export interface SampleData
+  extends
+    Record<RecordName, { id: string }>,
+    Record<'leader' | 'applicant' | 'outsider', { token: string }>,
+    Record<'invite' | 'linkCode', { code: string }> {
+  projectId: string;
+  company: { apiKey: string };
+  entry: { id: string; date: string };
+  attendance: { id: string; clockInAt: string; clockOutAt: string | null };
+  report: { id: string; revision: number };
+  codeRequest: { identifier: string };
+  codeVerification: { identifier: string; code: string };
+}
+
+interface SampleRequest extends RouteRequest {
+  maxFileBytes?: number;
+  recordName?: RecordName;
+}
+
+type RequestBuilder = (data: SampleData) => Partial<SampleRequest>;
+
+const JPEG = await sharp({ create: { width: 8, height: 6, channels: 3, background: 'grey' } })
+  .jpeg()
+  .toBuffer();
+
+const buildEmptyRequest: RequestBuilder = () => ({});
+const buildProjectQuery: RequestBuilder = ({ projectId }) => ({ query: { projectId } });
+const buildInvitePath: RequestBuilder = ({ invite }) => ({ path: { code: invite.code } });
+const buildMembershipPath: RequestBuilder = ({ projectId, member }) => ({
+  path: { projectId, userId: member.id },
+});
+const buildTaskBody = ({ projectId, member, entry }: SampleData) => ({
   projectId,
   title: '자재 정리',
   assigneeId: member.id,
-  dueDate: TODAY,
+  dueDate: entry.date,
 });
 
 /** Returns the builder of a request whose `:id` is the sample record `recordName`. */
-function addressRecord(recordName, buildBody) {
+function addressRecord(
+  recordName: RecordName,
+  buildBody?: (data: SampleData) => object,
+): RequestBuilder {
   return (data) => ({ path: { id: data[recordName].id }, body: buildBody?.(data) });
 }
 
 /**
- * Builds one valid request for each route from the result of `createSampleData`. The caller is the
- * company for /company routes and otherwise the leader, unless `token` is set.
+ * Builds one valid request for each route. The caller is the company for /company routes
+ * and otherwise the leader, unless `token` is set.
  */
-export const SAMPLE_REQUESTS = {
+export const SAMPLE_REQUESTS: Record<string, RequestBuilder> = {
   'GET /health': buildEmptyRequest,
   'GET /join/:code': buildInvitePath,
   'GET /auth/methods': buildEmptyRequest,
-  'POST /auth/request': () => ({ body: { identifier: generateEmailAddress() } }),
-  'POST /auth/verify': async () => ({ body: await requestSignInCode() }),
+  'POST /auth/request': ({ codeRequest }) => ({ body: codeRequest }),
+  'POST /auth/verify': ({ codeVerification }) => ({ body: codeVerification }),
   'DELETE /auth/token': buildEmptyRequest,
 
   'GET /account': buildEmptyRequest,
@@ -45,39 +90,41 @@ export const SAMPLE_REQUESTS = {
   'GET /sync': buildEmptyRequest,
 
   'GET /projects': buildEmptyRequest,
-  'PUT /projects/:id': addressRecord('project', () => ({
+  'PUT /projects/:id': addressRecord('project', ({ entry }) => ({
     name: '교산 2공구',
     siteLat: 37.5,
     siteLng: 127,
     defaultWageKrw: 190_000,
-    startDate: TODAY,
+    startDate: entry.date,
   })),
   'DELETE /projects/:id': addressRecord('unlinkedProject'),
-  'GET /projects/:id/timesheet': ({ projectId }) => ({
+  'GET /projects/:id/timesheet': ({ projectId, entry }) => ({
     path: { id: projectId },
-    query: { period: '2026-03' },
+    query: { period: getPeriod(entry.date) },
   }),
 
   'GET /attendances': buildProjectQuery,
   'PUT /attendances/:id': addressRecord('attendance', ({ projectId, attendance }) => ({
     projectId,
     clockInAt: attendance.clockInAt,
-    clockOutAt: NOW,
+    clockOutAt: attendance.clockOutAt,
     inLat: 37.5,
     inLng: 127,
   })),
   'DELETE /attendances/:id': addressRecord('attendance'),
   'GET /journal-entries': buildProjectQuery,
-  'PUT /journal-entries/:id': addressRecord('entry', ({ projectId }) => ({
+  'PUT /journal-entries/:id': addressRecord('entry', ({ projectId, entry }) => ({
     projectId,
-    date: TODAY,
+    date: entry.date,
     workUnits: 2,
   })),
   'DELETE /journal-entries/:id': addressRecord('entry'),
-  'POST /journal-entries/:id/move': addressRecord('entry', () => ({ date: '2026-03-02' })),
-  'PUT /expenses/:id': addressRecord('expense', ({ projectId }) => ({
+  'POST /journal-entries/:id/move': addressRecord('entry', ({ entry }) => ({
+    date: addDays(entry.date, -30),
+  })),
+  'PUT /expenses/:id': addressRecord('expense', ({ projectId, entry }) => ({
     projectId,
-    date: TODAY,
+    date: entry.date,
     category: 'tools',
     amountKrw: 5000,
   })),
@@ -88,17 +135,23 @@ export const SAMPLE_REQUESTS = {
     path: { projectId },
     body: { wageKrw: 200_000 },
   }),
-  'PUT /payments/:id': addressRecord('payment', ({ projectId }) => ({
+  'PUT /payments/:id': addressRecord('payment', ({ projectId, entry }) => ({
     projectId,
     period: '2026-02',
-    paidDate: TODAY,
+    paidDate: entry.date,
     amountKrw: 900_000,
   })),
   'DELETE /payments/:id': addressRecord('payment'),
 
   'GET /photos': buildProjectQuery,
-  'POST /photos': ({ projectId, entry }) => ({
-    form: { id: randomUUID(), projectId, entryId: entry.id, takenAt: NOW, file: JPEG },
+  'POST /photos': ({ projectId, entry, attendance }) => ({
+    form: {
+      id: randomUUID(),
+      projectId,
+      entryId: entry.id,
+      takenAt: attendance.clockInAt,
+      file: JPEG,
+    },
     maxFileBytes: MAX_PHOTO_BYTES,
     recordName: 'photo',
   }),
@@ -128,9 +181,9 @@ export const SAMPLE_REQUESTS = {
   'DELETE /tasks/:id': addressRecord('task'),
   'GET /tbm-reports': buildProjectQuery,
   'GET /tbm-reports/:id': addressRecord('report'),
-  'PUT /tbm-reports/:id': addressRecord('report', ({ projectId, member }) => ({
+  'PUT /tbm-reports/:id': addressRecord('report', ({ projectId, member, entry }) => ({
     projectId,
-    date: TODAY,
+    date: entry.date,
     summary: '비계 해체',
     hazards: ['떨어짐'],
     measures: '안전대 체결',
@@ -190,7 +243,9 @@ export const SAMPLE_REQUESTS = {
 };
 
 /** Returns the sample request of `route`, which has the form 'METHOD /path'. */
-export async function buildSampleRequest(route, data) {
+export function buildSampleRequest(route: string, data: SampleData): SampleRequest {
+  const buildRequest = SAMPLE_REQUESTS[route];
+  if (!buildRequest) throw new Error(`SAMPLE_REQUESTS lacks ${route}`);
   const token = route.includes(' /company/') ? data.company.apiKey : data.leader.token;
-  return { route, token, ...(await SAMPLE_REQUESTS[route](data)) };
+  return { route, token, ...buildRequest(data) };
 }
