@@ -31,7 +31,10 @@ async function parseBody(rawBody: Buffer, contentType = ''): Promise<unknown> {
     const response = new Response(new Uint8Array(rawBody), {
       headers: { 'content-type': contentType },
     });
-    return Object.fromEntries(await response.formData());
+    // React Native's declaration of FormData, which hides Node's, is not iterable.
+    return Object.fromEntries(
+      (await response.formData()) as unknown as Iterable<[string, unknown]>,
+    );
   }
   const isJson = contentType.startsWith('application/json') && rawBody.length > 0;
   return isJson ? JSON.parse(rawBody.toString()) : undefined;
