@@ -1,6 +1,6 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
-import { Toaster as SonnerToaster } from 'sonner-native';
+import { isValidElement, useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Toaster as SonnerToaster, type ToastProps } from 'sonner-native';
 
 import { Icon } from '@/components/common/Icon';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
@@ -31,6 +31,17 @@ function useIsTopmostToaster(isInModal: boolean): boolean {
   return useSyncExternalStore(addListener, () => mountedToasterIds[0] === id);
 }
 
+/** sonner-native marks a toast as a live region, which only Android's screen reader supports. */
+function ToastAnnouncer({ children }: { children: ReactNode }) {
+  const title = isValidElement<ToastProps>(children) ? children.props.title : undefined;
+
+  useEffect(() => {
+    if (title && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return children;
+}
+
 /**
  * Displays sonner-native's toasts. A native modal covers the root view, so each modal mounts its
  * own `Toaster`, and only the topmost one renders.
@@ -47,6 +58,7 @@ export function Toaster({ inModal = false }: { inModal?: boolean }) {
       visibleToasts={1}
       fullWindowOverlay={false}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      ToastWrapper={ToastAnnouncer}
       icons={{
         success: <Icon name="checkmark-circle" color={colors.success.border} />,
         error: <Icon name="alert-circle" color={colors.danger.border} />,

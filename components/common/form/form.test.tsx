@@ -1,9 +1,10 @@
 import { moneyTextSchema } from '@harupum/domain/input';
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot, Link, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { FormikProvider } from 'formik';
-import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { toast } from 'sonner-native';
 import { z } from 'zod';
 
 import { AppProviders } from '@/components/AppProviders';
@@ -156,6 +157,14 @@ test('a sheet scrolls to the focused input when the keyboard has opened', async 
   DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 252 });
+});
+
+test('a toast is announced to VoiceOver', async () => {
+  await openForm();
+
+  await act(() => void toast.error('Saving failed'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saving failed');
 });
 
 describe('submitting', () => {
