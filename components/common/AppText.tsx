@@ -47,6 +47,7 @@ export function AppText({
         typography[variant],
         { color: TEXT_COLORS[tone], textAlign: align },
         tabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -57,4 +58,6 @@ const styles = StyleSheet.create({
   // Text in a row wraps instead of overflowing.
   text: { flexShrink: 1 },
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS does not scale `lineHeight`. If rounding makes the frame shorter, it shrinks text to 4 pt.
+  fitted: { lineHeight: undefined },
 });
