@@ -1,4 +1,5 @@
-import { isActiveProject, isProjectLeader, type Project } from '@harupum/domain/project';
+import type { Project } from '@harupum/domain/project';
+import { canEditTeamContent } from '@harupum/domain/teamContent';
 import { getWorkDate } from '@harupum/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ export function CompanyLinkCard({ project }: { project: Project }) {
       <Banner tone="warning" message={t('unverified', { name: companyName })} />
     );
   }
-  if (!isProjectLeader(project) || !isActiveProject(project)) return null;
+  if (!canEditTeamContent(project)) return null;
 
   return (
     <Card>

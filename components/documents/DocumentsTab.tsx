@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { List } from '@/components/common/List';
 import { Row } from '@/components/common/Row';
 import { DocumentCard } from '@/components/documents/DocumentCard';
+import { useRefreshAction } from '@/components/sync/useRefreshAction';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectProjectDocuments } from '@/store/documents/documentSelectors';
@@ -14,6 +15,7 @@ import { selectProjectDocuments } from '@/store/documents/documentSelectors';
 export function DocumentsTab({ project }: { project: Project }) {
   const { t } = useTranslation('documents');
   const refresh = useSyncRefresh();
+  const refreshAction = useRefreshAction(t('empty.action'));
   const documents = useAppSelector((state) => selectProjectDocuments(state, project.id));
 
   return (
@@ -36,12 +38,7 @@ export function DocumentsTab({ project }: { project: Project }) {
           tone="accent"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{
-            label: t('empty.action'),
-            icon: 'refresh',
-            onPress: refresh.onRefresh,
-            loading: refresh.isRefreshing,
-          }}
+          action={refreshAction}
         />
       }
     />

@@ -13,7 +13,7 @@ const RELOAD_DELAY_MS = 10_000;
 
 interface PhotoImageProps extends Pick<ViewProps, 'style'> {
   photoId: string;
-  /** A thumbnail fills its box; a full photo fits inside it, on a dark ground. */
+  /** A thumbnail fills its box; a full photo fits inside it, on a dark background. */
   size?: PhotoSize;
 }
 

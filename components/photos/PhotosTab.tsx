@@ -1,4 +1,4 @@
-import type { Project } from '@harupum/domain/project';
+import { isCurrentMember, type Project } from '@harupum/domain/project';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ export function PhotosTab({ project }: { project: Project }) {
   const { t } = useTranslation('photos');
   const [filterValue, setFilterValue] = useState<(typeof FILTER_VALUES)[number]>('team');
 
-  if (project.type === 'personal' || project.leftAt !== null)
+  if (project.type === 'personal' || !isCurrentMember(project))
     return <JournalPhotoList project={project} />;
 
   const filter = (

@@ -1,5 +1,6 @@
 import type { Membership } from '@harupum/domain/membership';
-import { isActiveProject, isProjectLeader, type Project } from '@harupum/domain/project';
+import type { Project } from '@harupum/domain/project';
+import { canEditTeamContent } from '@harupum/domain/teamContent';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +34,7 @@ export function MemberCard({ member, project, isOwn, onPress }: MemberCardProps)
               {compact([t(`roles.${role}`), trade]).join(' · ')}
             </AppText>
           </Row>
-          {isProjectLeader(project) && isActiveProject(project) && (
+          {canEditTeamContent(project) && (
             <MemberAttendanceChips
               attendance={latestAttendance}
               hasSitePoint={project.siteLat !== null}

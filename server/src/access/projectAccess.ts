@@ -1,7 +1,12 @@
 // Decides whether a user may perform an action on a project. No route decides that itself.
 import { DomainError } from '@harupum/domain/errors';
 import type { EntryKey } from '@harupum/domain/journalEntry';
-import { findJournalDateViolation, isLinkedProject, type Project } from '@harupum/domain/project';
+import {
+  findJournalDateViolation,
+  isCurrentMember,
+  isLinkedProject,
+  type Project,
+} from '@harupum/domain/project';
 
 import type { Queryable } from '../database/database.ts';
 import type { Transaction } from '../database/transaction.ts';
@@ -13,7 +18,7 @@ interface Requirement extends Pick<DomainError, 'code' | 'message'> {
 }
 
 const CURRENT_MEMBER: Requirement = {
-  isMet: ({ leftAt }) => leftAt === null,
+  isMet: isCurrentMember,
   code: 'membership_ended',
   message: 'The caller is no longer a member of the project',
 };

@@ -9,6 +9,7 @@ import { documents } from '../documents/table.ts';
 import type { FileStorage } from '../files/FileStorage.ts';
 import { matchMembership } from '../memberships/queries.ts';
 import { memberships } from '../memberships/table.ts';
+import { deletePhotoFiles } from '../photos/deletePhotoFiles.ts';
 import { photos } from '../photos/table.ts';
 import { deleteProjectIfUnused } from '../projects/deleteProject.ts';
 import { listProjects, lockProject } from '../projects/queries.ts';
@@ -43,11 +44,10 @@ async function deleteOwnFiles(
     .where(eq(documents.userId, userId))
     .returning();
 
-  const fileKeys = [
-    ...deletedPhotos.flatMap(({ fileKey, thumbnailFileKey }) => [fileKey, thumbnailFileKey]),
-    ...deletedDocuments.map(({ fileKey }) => fileKey),
-  ];
-  for (const fileKey of fileKeys) transaction.afterCommit(() => fileStorage.delete(fileKey));
+  deletePhotoFiles(transaction, fileStorage, deletedPhotos);
+  for (const { fileKey } of deletedDocuments) {
+    transaction.afterCommit(() => fileStorage.delete(fileKey));
+  }
 }
 
 /** A submitted report keeps its attendee row, whose `userId` the foreign key sets to null. */

@@ -5,7 +5,7 @@ import type { Queryable } from '../database/database.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { projects } from '../projects/table.ts';
-import { publishEvent } from '../realtime/publishEvent.ts';
+import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import { hashSecret } from '../secrets.ts';
 import { companies } from './table.ts';
 
@@ -77,7 +77,7 @@ export async function setCompanyVerified(
     .from(projects)
     .where(eq(projects.companyId, companyId));
   for (const { projectId } of linkedProjects) {
-    publishEvent(transaction, { projectId }, { type: 'project.updated', projectId, id: projectId });
+    publishProjectUpdate(transaction, projectId);
   }
   return company;
 }

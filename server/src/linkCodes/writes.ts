@@ -9,7 +9,7 @@ import { lockProjectAccess } from '../access/projectAccess.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { type MembershipKey, updateProject } from '../projects/queries.ts';
 import { projects } from '../projects/table.ts';
-import { publishEvent } from '../realtime/publishEvent.ts';
+import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import { generateInviteCode, hashSecret } from '../secrets.ts';
 import { linkCodes } from './table.ts';
 
@@ -56,6 +56,6 @@ export async function redeemLinkCode(
   const link = { companyId, linkedAt: now.toISOString() };
   await updateProject(transaction, projectId, link);
   await transaction.delete(linkCodes).where(codeFilter);
-  publishEvent(transaction, { projectId }, { type: 'project.updated', projectId, id: projectId });
+  publishProjectUpdate(transaction, projectId);
   return { ...project, ...link };
 }

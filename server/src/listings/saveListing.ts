@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import { lockProjectAccess } from '../access/projectAccess.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
-import { publishEvent } from '../realtime/publishEvent.ts';
+import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import { findListing, getListing, listProjectListings } from './queries.ts';
 import { listings } from './table.ts';
 
@@ -54,6 +54,6 @@ export async function saveListing(
   // No row is written when `id` belongs to another project's listing.
   if (rowCount === 0) throw createNotFoundError('Listing', id);
 
-  publishEvent(transaction, { userId }, { type: 'project.updated', projectId, id: projectId });
+  publishProjectUpdate(transaction, projectId, { userId });
   return getListing(transaction, id);
 }

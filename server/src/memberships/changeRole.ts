@@ -5,7 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { lockProjectAccess } from '../access/projectAccess.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { type MembershipKey, updateProject } from '../projects/queries.ts';
-import { publishEvent } from '../realtime/publishEvent.ts';
+import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import { getMembership, matchCurrentMembers, matchMembership } from './queries.ts';
 import { memberships } from './table.ts';
 
@@ -22,7 +22,7 @@ export async function transferLeaderRole(
     .where(and(matchCurrentMembers(projectId), eq(memberships.role, 'leader')));
   await transaction.update(memberships).set({ role: 'leader' }).where(matchMembership(key));
   await updateProject(transaction, projectId, { ownerId: userId });
-  publishEvent(transaction, { projectId }, { type: 'project.updated', projectId, id: projectId });
+  publishProjectUpdate(transaction, projectId);
 }
 
 export async function changeRole(

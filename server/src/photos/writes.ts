@@ -11,6 +11,7 @@ import { recomputeOrDeleteEntry } from '../journalEntries/writes.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
 import { publishJournalUpdate, type SyncWrite } from '../sync/syncWrite.ts';
 import { insertTombstones } from '../sync/tombstones.ts';
+import { deletePhotoFiles } from './deletePhotoFiles.ts';
 import { notifyIssue } from './notifyIssue.ts';
 import { findPhoto } from './queries.ts';
 import { photos } from './table.ts';
@@ -80,6 +81,5 @@ export async function deletePhoto(
   else await removeFromEntry(write, photo.entryId, id);
 
   await transaction.delete(photos).where(eq(photos.id, id));
-  transaction.afterCommit(() => fileStorage.delete(photo.fileKey));
-  transaction.afterCommit(() => fileStorage.delete(photo.thumbnailFileKey));
+  deletePhotoFiles(transaction, fileStorage, [photo]);
 }

@@ -10,10 +10,12 @@ import { invites } from '../invites/table.ts';
 import { journalEntries } from '../journalEntries/table.ts';
 import { linkCodes } from '../linkCodes/table.ts';
 import { listings } from '../listings/table.ts';
+import { matchCurrentMembers, matchMembership } from '../memberships/queries.ts';
 import { memberships } from '../memberships/table.ts';
 import { payments } from '../payments/table.ts';
+import { deletePhotoFiles } from '../photos/deletePhotoFiles.ts';
 import { photos } from '../photos/table.ts';
-import { publishEvent } from '../realtime/publishEvent.ts';
+import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import { publishJournalUpdate, type SyncWrite } from '../sync/syncWrite.ts';
 import { hasTombstone, insertTombstones } from '../sync/tombstones.ts';
 import { tasks } from '../tasks/table.ts';
@@ -45,10 +47,7 @@ async function deletePhotos(
 
   const ownPhotos = deletedPhotos.filter(({ uploaderId }) => uploaderId === userId);
   await insertTombstones(write, ownPhotos);
-  for (const { fileKey, thumbnailFileKey } of deletedPhotos) {
-    transaction.afterCommit(() => fileStorage.delete(fileKey));
-    transaction.afterCommit(() => fileStorage.delete(thumbnailFileKey));
-  }
+  deletePhotoFiles(transaction, fileStorage, deletedPhotos);
 }
 
 async function deleteOwnRecords(write: SyncWrite, projectId: string): Promise<void> {
@@ -60,9 +59,7 @@ async function deleteOwnRecords(write: SyncWrite, projectId: string): Promise<vo
       .returning({ id: table.id });
     await insertTombstones(write, deletedRecords);
   }
-  await transaction
-    .delete(memberships)
-    .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, userId)));
+  await transaction.delete(memberships).where(matchMembership({ projectId, userId }));
   publishJournalUpdate(write, { projectId, id: projectId });
 }
 
@@ -75,12 +72,12 @@ async function deleteTeam(write: SyncWrite, projectId: string): Promise<void> {
   const endedMemberships = await transaction
     .update(memberships)
     .set({ leftAt: now.toISOString() })
-    .where(and(eq(memberships.projectId, projectId), isNull(memberships.leftAt)))
+    .where(matchCurrentMembers(projectId))
     .returning({ userId: memberships.userId });
 
   // The project has no current member now, so each user is addressed directly.
   for (const userId of [write.userId, ...endedMemberships.map((member) => member.userId)]) {
-    publishEvent(transaction, { userId }, { type: 'project.updated', projectId, id: projectId });
+    publishProjectUpdate(transaction, projectId, { userId });
   }
 }
 

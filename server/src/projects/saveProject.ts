@@ -9,7 +9,7 @@ import { DomainError } from '@harupum/domain/errors';
 import { isEqual } from 'es-toolkit';
 
 import { requireAction, requireProjectAccess } from '../access/projectAccess.ts';
-import { publishEvent } from '../realtime/publishEvent.ts';
+import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import type { SyncWrite } from '../sync/syncWrite.ts';
 import { hasTombstone } from '../sync/tombstones.ts';
 import { insertProject, lockProject, updateProject } from './queries.ts';
@@ -50,6 +50,6 @@ export async function saveProject(
     await insertProject(transaction, project, timestamp);
   }
 
-  publishEvent(transaction, { projectId }, { type: 'project.updated', projectId, id: projectId });
+  publishProjectUpdate(transaction, projectId);
   return requireProjectAccess(transaction, key, 'manageProject');
 }

@@ -44,7 +44,7 @@ export class SocketRegistry {
     for (const socket of this.#getSockets(device)) rejectSocket(socket, 'token was signed out');
   }
 
-  /** Makes up for the events and sign-outs that were published while nothing listened. */
+  /** Recovers from the events and sign-outs that a lost LISTEN connection missed. */
   async requestRefetch(): Promise<void> {
     const connections = [...this.#connectionsByUserId.values()].flatMap((set) => [...set]);
     const devices = await listUserDevices(this.#database, [...this.#connectionsByUserId.keys()]);

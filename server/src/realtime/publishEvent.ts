@@ -40,6 +40,14 @@ export function publishEvent(
   notifyAfterCommit(transaction, { kind: 'event', audience, event });
 }
 
+export function publishProjectUpdate(
+  transaction: Transaction,
+  projectId: string,
+  audience: Audience = { projectId },
+): void {
+  publishEvent(transaction, audience, { type: 'project.updated', projectId, id: projectId });
+}
+
 /** Tells every server process to close the sockets that authenticated with `tokenId`. */
 export function publishSignOut(transaction: Transaction, userId: string, tokenId: string): void {
   notifyAfterCommit(transaction, { kind: 'signOut', userId, tokenId });
