@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { announceError } from '@/components/auth/announceError';
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { SessionExpiredBanner } from '@/components/auth/SessionExpiredBanner';
+import { RemoveLocalDataButton } from '@/components/auth/RemoveLocalDataButton';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/form/TextField';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
@@ -61,7 +62,9 @@ export function IdentifierStep({ initialIdentifier, onCodeSent }: IdentifierStep
   return (
     <FormikProvider value={form}>
       <AuthLayout title={t('headline')} message={t('introduction')}>
-        {isSessionExpired && <SessionExpiredBanner />}
+        {isSessionExpired && (
+          <Banner title={t('sessionExpired.title')} message={t('sessionExpired.message')} />
+        )}
         {isPhoneAvailable && (
           <SegmentedTabs
             tabs={METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
@@ -85,6 +88,7 @@ export function IdentifierStep({ initialIdentifier, onCodeSent }: IdentifierStep
           label={t('privacy:title')}
           onPress={() => router.navigate('/privacy')}
         />
+        {isSessionExpired && <RemoveLocalDataButton />}
       </AuthLayout>
     </FormikProvider>
   );

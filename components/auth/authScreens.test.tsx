@@ -72,7 +72,7 @@ describe('identifier step', () => {
     api.accountsByToken.clear();
     await phone.runSync();
 
-    await pressButton('Remove from this phone');
+    await pressButton('Remove records from this phone');
     await pressButton('Sign out');
 
     await waitFor(() => expect(selectUserId(phone.getState())).toBeNull());

@@ -9,7 +9,7 @@ const en = {
     title: 'Please sign in again',
     message:
       "Unsent records are kept on this phone. They're sent once you sign in to the same account.",
-    remove: 'Remove from this phone',
+    remove: 'Remove records from this phone',
   },
   code: {
     title: 'Enter the code',
@@ -43,7 +43,7 @@ const ko: typeof en = {
   sessionExpired: {
     title: '다시 로그인해 주세요',
     message: '보내지 못한 기록은 휴대폰에 그대로 있어요. 같은 계정으로 로그인하면 이어서 보내요.',
-    remove: '이 휴대폰에서 지우기',
+    remove: '이 휴대폰에서 기록 지우기',
   },
   code: {
     title: '인증번호를 입력해 주세요',
