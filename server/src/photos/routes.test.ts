@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { MAX_PHOTO_BYTES } from '@harupum/domain/limits';
 import { addMilliseconds } from '@harupum/domain/time';
 import { range } from 'es-toolkit';
+import { Client } from 'pg';
 import sharp from 'sharp';
 
 import {
@@ -139,6 +140,22 @@ test('POST /photos stores a repeated id once', async () => {
   assert.deepEqual(statuses, { 200: 3 });
   assert.deepEqual((await listEntries(user))[0].photoIds, [id]);
   assert.equal(await countStoredFiles(), fileCount + 2);
+});
+
+test('POST /photos keeps the files when the connection is lost after the commit', async (t) => {
+  const { user, fields } = await createJournal();
+  const id = randomUUID();
+  const { query } = Client.prototype;
+  const { mock } = t.mock.method(Client.prototype, 'query', function (statement, ...rest) {
+    const result = query.call(this, statement, ...rest);
+    if (statement !== 'commit') return result;
+    return result.then(() => Promise.reject(new Error('Connection terminated unexpectedly')));
+  });
+
+  assertError(await uploadPhoto(user, { ...fields, id }), 503, 'service_unavailable');
+
+  mock.restore();
+  assert.equal((await user.get(`/photos/${id}/file`)).statusCode, 200);
 });
 
 test('POST /photos replaces a future takenAt with the current time', async () => {
