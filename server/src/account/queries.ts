@@ -1,10 +1,11 @@
 import { DEFAULT_NOTIFICATION_SETTINGS, type Language, type User } from '@harupum/domain/account';
 import { getSignInMethod } from '@harupum/domain/auth';
 import { DomainError } from '@harupum/domain/errors';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Queryable } from '../database/database.ts';
+import { prepareQuery } from '../database/prepareQuery.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { users } from './table.ts';
 
@@ -16,10 +17,15 @@ export function requireAccountRow<Row>([row]: Row[]): Row {
   return row;
 }
 
+const getUserQuery = prepareQuery('get_user', (database) =>
+  database
+    .select(userColumns)
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
 export async function getUser(database: Queryable, userId: string): Promise<User> {
-  return requireAccountRow(
-    await database.select(userColumns).from(users).where(eq(users.id, userId)),
-  );
+  return requireAccountRow(await getUserQuery(database).execute({ userId }));
 }
 
 /** Returns the user, and blocks the user's other writes until `transaction` ends. */

@@ -6,7 +6,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { keyBy, memoize } from 'es-toolkit';
 
 import type { Database, Queryable } from '../database/database.ts';
-import { prepareQuery } from '../database/prepareQuery.ts';
+import { matchAny, prepareQuery } from '../database/prepareQuery.ts';
 import { generateToken, hashSecret } from '../secrets.ts';
 import { signInCodes, signInTokens } from './table.ts';
 
@@ -73,7 +73,7 @@ const listTokensQuery = prepareQuery('list_tokens', (database) =>
       userId: signInTokens.userId,
     })
     .from(signInTokens)
-    .where(sql`${signInTokens.tokenHash} = any(${sql.placeholder('tokenHashes')})`),
+    .where(matchAny(signInTokens.tokenHash, 'tokenHashes')),
 );
 
 // The requests of one event loop iteration share a query. A cache would delay a sign-out.

@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
+import { type Column, getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
 import { mapValues, snakeCase } from 'es-toolkit';
 
 import type { Queryable } from './database.ts';
@@ -18,6 +18,11 @@ export function prepareQuery<Statement>(
     statements.set(database, statement);
     return statement;
   };
+}
+
+/** Like `inArray`, for a prepared statement that takes the array as placeholder `name`. */
+export function matchAny(column: Column, name: string): SQL {
+  return sql`${column} = any(${sql.placeholder(name)})`;
 }
 
 /** Returns a placeholder for each column of `table`, so that a statement takes a whole row. */

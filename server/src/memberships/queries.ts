@@ -1,11 +1,12 @@
 import type { Membership } from '@harupum/domain/membership';
 import { isProjectLeader, type Project } from '@harupum/domain/project';
 import { addDays, getWorkDate } from '@harupum/domain/time';
-import { and, desc, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { users } from '../account/table.ts';
 import { attendances } from '../attendances/table.ts';
 import type { Queryable } from '../database/database.ts';
+import { matchAny, prepareQuery } from '../database/prepareQuery.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import type { MembershipKey } from '../projects/queries.ts';
 import { memberships } from './table.ts';
@@ -43,18 +44,7 @@ export async function getMembership(database: Queryable, key: MembershipKey): Pr
   return { ...membership, latestAttendance: null };
 }
 
-/**
- * Returns the current and former members of `projects`, in joining order. `latestAttendance` is
- * set only on the projects that the user for whom `projects` was loaded leads.
- */
-export function listMemberships(
-  database: Queryable,
-  projects: Project[],
-  now: Date,
-): Promise<Membership[]> {
-  const projectIds = projects.map(({ id }) => id);
-  const ledProjectIds = projects.filter(isProjectLeader).map(({ id }) => id);
-  const today = getWorkDate(now);
+const listMembershipsQuery = prepareQuery('list_memberships', (database) => {
   const { clockInAt, clockOutAt, insideFence, autoClosed, workDate } = attendances;
 
   const latestAttendance = database
@@ -62,12 +52,12 @@ export function listMemberships(
     .from(attendances)
     .where(
       and(
-        inArray(memberships.projectId, ledProjectIds),
+        matchAny(memberships.projectId, 'ledProjectIds'),
         eq(attendances.userId, memberships.userId),
         eq(attendances.projectId, memberships.projectId),
         // A night shift that is still open has yesterday's work date.
-        gte(workDate, addDays(today, -1)),
-        or(eq(workDate, today), isNull(clockOutAt)),
+        gte(workDate, sql.placeholder('yesterday')),
+        or(eq(workDate, sql.placeholder('today')), isNull(clockOutAt)),
       ),
     )
     // A descending order puts null, and so the open attendance, first.
@@ -88,6 +78,22 @@ export function listMemberships(
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoinLateral(latestAttendance, isNull(memberships.leftAt))
-    .where(inArray(memberships.projectId, projectIds))
+    .where(matchAny(memberships.projectId, 'projectIds'))
     .orderBy(memberships.projectId, memberships.joinedAt, memberships.userId);
+});
+
+/**
+ * Returns the current and former members of `projects`, in joining order. `latestAttendance` is
+ * set only on the projects that the user for whom `projects` was loaded leads.
+ */
+export function listMemberships(
+  database: Queryable,
+  projects: Project[],
+  now: Date,
+): Promise<Membership[]> {
+  const projectIds = projects.map(({ id }) => id);
+  const ledProjectIds = projects.filter(isProjectLeader).map(({ id }) => id);
+  const today = getWorkDate(now);
+  const yesterday = addDays(today, -1);
+  return listMembershipsQuery(database).execute({ projectIds, ledProjectIds, today, yesterday });
 }

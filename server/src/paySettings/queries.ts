@@ -1,16 +1,21 @@
 import type { PaySettings, PaySettingsInput } from '@harupum/domain/paySettings';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/database.ts';
+import { prepareQuery } from '../database/prepareQuery.ts';
 import type { MembershipKey } from '../projects/queries.ts';
 import { paySettings } from './table.ts';
 
-export function listPaySettings(database: Queryable, userId: string): Promise<PaySettings[]> {
-  return database
+const listPaySettingsQuery = prepareQuery('list_pay_settings', (database) =>
+  database
     .select()
     .from(paySettings)
-    .where(eq(paySettings.userId, userId))
-    .orderBy(paySettings.projectId);
+    .where(eq(paySettings.userId, sql.placeholder('userId')))
+    .orderBy(paySettings.projectId),
+);
+
+export function listPaySettings(database: Queryable, userId: string): Promise<PaySettings[]> {
+  return listPaySettingsQuery(database).execute({ userId });
 }
 
 /** A field that `input` omits keeps its stored value, or takes the column's default. */

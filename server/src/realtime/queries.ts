@@ -2,7 +2,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { signInTokens } from '../auth/table.ts';
 import type { Queryable } from '../database/database.ts';
-import { prepareQuery } from '../database/prepareQuery.ts';
+import { matchAny, prepareQuery } from '../database/prepareQuery.ts';
 import { memberships } from '../memberships/table.ts';
 import type { Audience } from './publishEvent.ts';
 
@@ -15,10 +15,7 @@ export interface Device {
 const deviceColumns = { userId: signInTokens.userId, tokenId: signInTokens.id };
 
 const listUserDevicesQuery = prepareQuery('list_user_devices', (database) =>
-  database
-    .select(deviceColumns)
-    .from(signInTokens)
-    .where(sql`${signInTokens.userId} = any(${sql.placeholder('userIds')})`),
+  database.select(deviceColumns).from(signInTokens).where(matchAny(signInTokens.userId, 'userIds')),
 );
 
 const listMemberDevicesQuery = prepareQuery('list_member_devices', (database) =>
