@@ -10,6 +10,7 @@ import { TEST_LOGINS } from '@/dev/seed/testLogins';
 import { BrowserDevice, PHONE_VIEWPORT } from '@/test/browser/BrowserDevice';
 import { RealServer } from '@/test/RealServer';
 
+import { checkAccessibility } from './checkAccessibility';
 import { PageMonitor } from './PageMonitor';
 import type { Scene } from './scene';
 
@@ -68,6 +69,8 @@ for (const scene of await loadScenes()) {
       const monitor = new PageMonitor(device.page);
       try {
         await openScene(scene, device, sharedServer, monitor);
+        await monitor.waitUntilIdle();
+        await checkAccessibility(device.page);
       } finally {
         // After a failed step, the screenshots show where the scene stopped.
         for (const viewport of VIEWPORTS) {
@@ -77,9 +80,9 @@ for (const scene of await loadScenes()) {
           await device.page.screenshot({ path: join(SCREENSHOT_DIRECTORY, fileName) });
         }
         await device.close();
+        // Every scene starts from the unchanged demo data.
+        if (monitor.hasSentWrite) await closeSharedServer();
       }
-      // Every scene starts from the unchanged demo data.
-      if (monitor.hasSentWrite) await closeSharedServer();
     });
   }
 }
