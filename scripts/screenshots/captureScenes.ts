@@ -11,6 +11,7 @@ import { BrowserDevice, PHONE_VIEWPORT } from '@/test/browser/BrowserDevice';
 import { RealServer } from '@/test/RealServer';
 
 import { checkAccessibility } from './checkAccessibility';
+import { routeLongValues } from './longValues';
 import { PageMonitor } from './PageMonitor';
 import type { Scene } from './scene';
 
@@ -27,6 +28,10 @@ async function loadScenes(): Promise<Scene[]> {
   return modules.flatMap(({ scenes }) => scenes);
 }
 
+function getIdentifier({ login }: Scene): string | undefined {
+  return typeof login === 'string' ? TEST_LOGINS[login].identifier : login?.identifier;
+}
+
 async function openScene(
   scene: Scene,
   device: BrowserDevice,
@@ -34,6 +39,7 @@ async function openScene(
   monitor: PageMonitor,
 ): Promise<void> {
   const { page, t } = device;
+  if (scene.hasLongValues) await routeLongValues(page, server.url);
   if (scene.failingApiPath) {
     await page.route(
       (url) => url.href.startsWith(server.url + scene.failingApiPath),
@@ -44,7 +50,11 @@ async function openScene(
   await page.goto(scene.path);
   await page.waitForFunction(() => document.body.innerText.trim() !== '');
   await monitor.waitUntilIdle();
-  if (scene.isOffline) await device.setOnline(false);
+  if (scene.isOffline) {
+    // A route handler would answer even while the device is offline.
+    await page.unrouteAll();
+    await device.setOnline(false);
+  }
   await scene.runSteps?.(page, t, server);
 }
 
@@ -62,7 +72,7 @@ for (const scene of await loadScenes()) {
     test(`${scene.name} ${language}`, async ({ browser }) => {
       sharedServer ??= await RealServer.start({ hasDemoData: true });
       const device = await BrowserDevice.open(browser, sharedServer, {
-        identifier: scene.login ? TEST_LOGINS[scene.login].identifier : undefined,
+        identifier: getIdentifier(scene),
         language,
         geolocation: scene.geolocation,
       });

@@ -8,12 +8,14 @@ import type { RealServer } from '@/test/RealServer';
 export interface Scene extends Pick<BrowserDeviceOptions, 'geolocation'> {
   /** Unique and in kebab case; the screenshot's file name starts with it. */
   name: string;
-  /** Null for a signed-out device. */
-  login: TestLoginKey | null;
+  /** A test login, another user of the demo data, or null for a signed-out device. */
+  login: TestLoginKey | { identifier: string } | null;
   path: string;
   /** Goes offline after the first sync, before `runSteps`. */
   isOffline?: boolean;
   /** API requests whose path starts with this value get status 500. */
   failingApiPath?: string;
+  /** Displays 60-character project names, long user and company names, and the maximum wage. */
+  hasLongValues?: boolean;
   runSteps?: (page: Page, t: Translate, server: RealServer) => Promise<unknown>;
 }
