@@ -4,11 +4,18 @@ import { globSync, readFileSync } from 'node:fs';
 const FORBIDDEN_SOURCE =
   /^\/(benchmarks|dev|scripts|server|test)\/|^\/(?!node_modules\/).*\.test\.tsx?$/;
 
+/** An export with `--no-bytecode` writes an index map, which has `sections`. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(sourceMap: SourceMap): string[] {
+  if ('sources' in sourceMap) return sourceMap.sources;
+  return sourceMap.sections.flatMap(({ map }) => listSources(map));
+}
+
 function readBundleSources(platform: string): string[] {
-  return globSync(`dist/_expo/static/js/${platform}/*.map`).flatMap((sourceMapPath) => {
-    const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-    return sourceMap.sources;
-  });
+  return globSync(`dist/_expo/static/js/${platform}/*.map`).flatMap((sourceMapPath) =>
+    listSources(JSON.parse(readFileSync(sourceMapPath, 'utf8'))),
+  );
 }
 
 for (const platform of ['ios', 'android']) {
