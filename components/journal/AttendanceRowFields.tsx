@@ -1,5 +1,6 @@
-import { getDurationMs, isOvernight, type Attendance } from '@harupum/domain/attendance';
+import { isOvernight, type Attendance } from '@harupum/domain/attendance';
 import type { Project } from '@harupum/domain/project';
+import { calculateWorkedMs } from '@harupum/domain/workUnits';
 import { useTranslation } from 'react-i18next';
 
 import { AttendanceStatusChips } from '@/components/attendance/AttendanceStatusChips';
@@ -53,7 +54,7 @@ export function AttendanceRowFields({
           <Row wrap aria-live="polite">
             {times && (
               <AppText variant="label" tabular>
-                {formatDuration(getDurationMs(times))}
+                {formatDuration(calculateWorkedMs([times]))}
               </AppText>
             )}
             {times && isOvernight(row.startTime, row.endTime) && (

@@ -35,7 +35,7 @@ export type AttendanceState = Omit<Attendance, 'id' | 'userId' | 'insideFence'>;
 export type AttendanceTimes = Pick<Attendance, 'clockInAt' | 'clockOutAt'>;
 
 /** Returns 0 while the attendance is open. */
-export function getDurationMs({ clockInAt, clockOutAt }: AttendanceTimes): number {
+function getDurationMs({ clockInAt, clockOutAt }: AttendanceTimes): number {
   return clockOutAt === null ? 0 : Date.parse(clockOutAt) - Date.parse(clockInAt);
 }
 

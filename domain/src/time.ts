@@ -35,6 +35,11 @@ export function addMilliseconds(timestamp: string | Date, durationMs: number): s
   return new Date(new Date(timestamp).getTime() + durationMs).toISOString();
 }
 
+/** Returns the epoch milliseconds of the start of the minute that contains `timestamp`. */
+export function getMinuteStartMs(timestamp: string): number {
+  return new Date(timestamp).setUTCSeconds(0, 0);
+}
+
 /** Limits a time from a phone's clock to the range in which the action can have happened. */
 export function clampTimestamp(timestamp: string, min: string, max: string): string {
   if (timestamp > max) return max;

@@ -43,6 +43,12 @@ test('calculateWorkedMs counts an overlap once', () => {
   assert.equal(calculateWorkedMs(attendances), 8 * MS_PER_HOUR);
 });
 
+test('calculateWorkedMs returns 12 hours from 07:00:50 to 19:00:10', () => {
+  const times = { clockInAt: '2026-03-09T07:00:50.000Z', clockOutAt: '2026-03-09T19:00:10.000Z' };
+
+  assert.equal(calculateWorkedMs([times]), 12 * MS_PER_HOUR);
+});
+
 test('calculateWorkedMs equals the number of distinct minutes covered', async () => {
   const minuteRanges = fc.array(fc.record({ start: fc.nat(600), length: fc.nat(300) }));
   const getTimestamp = (minute) => addMilliseconds('2026-03-09', minute * MS_PER_MINUTE);

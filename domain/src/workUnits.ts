@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { AttendanceTimes } from './attendance.ts';
-import { MS_PER_HOUR } from './time.ts';
+import { getMinuteStartMs, MS_PER_HOUR } from './time.ts';
 
 const WORK_UNIT_STEP = 0.5;
 const MAX_WORK_UNITS = 3;
@@ -21,14 +21,17 @@ export function suggestWorkUnits(durationMs: number): number {
   return Math.min(MAX_WORK_UNITS, 1 + blockCount * WORK_UNIT_STEP);
 }
 
-/** Returns the length of the union of the closed attendances, so an overlap counts once. */
+/**
+ * Returns the length of the union of the closed attendances, so an overlap counts once. Seconds
+ * are dropped from each time, so the result agrees with the displayed HH:mm.
+ */
 export function calculateWorkedMs(attendances: AttendanceTimes[]): number {
   let workedMs = 0;
   let countedUntilMs = -Infinity;
   for (const { clockInAt, clockOutAt } of sortBy(attendances, ['clockInAt'])) {
     if (clockOutAt === null) continue;
-    const startMs = Math.max(Date.parse(clockInAt), countedUntilMs);
-    countedUntilMs = Math.max(Date.parse(clockOutAt), countedUntilMs);
+    const startMs = Math.max(getMinuteStartMs(clockInAt), countedUntilMs);
+    countedUntilMs = Math.max(getMinuteStartMs(clockOutAt), countedUntilMs);
     workedMs += countedUntilMs - startMs;
   }
   return workedMs;
