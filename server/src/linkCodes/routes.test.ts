@@ -16,6 +16,7 @@ import {
   timeSource,
 } from '../../../test/server/fixtures.ts';
 import { listItems } from '../../../test/server/journal.ts';
+import { getMembershipUrl } from '../../../test/server/team.ts';
 
 function postLinkCode(user, project) {
   return user.post('/link-codes', { projectId: project.id });
@@ -83,6 +84,13 @@ test('a used code gets 404', async () => {
 test('a code gets 404 after 7 days', async () => {
   const { company, code } = await createTeamWithCode();
   timeSource.set('2026-03-16T09:00:00Z');
+
+  assertError(await redeemCode(company, code), 404, 'link_code_not_found');
+});
+
+test('a code gets 404 after the leader role is transferred', async () => {
+  const { company, code, leader, member, project } = await createTeamWithCode();
+  await requireSuccess(leader.patch(getMembershipUrl(project, member), { role: 'leader' }));
 
   assertError(await redeemCode(company, code), 404, 'link_code_not_found');
 });

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { lockProjectAccess } from '../access/projectAccess.ts';
 import type { Transaction } from '../database/transaction.ts';
+import { linkCodes } from '../linkCodes/table.ts';
 import { type MembershipKey, updateProject } from '../projects/queries.ts';
 import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import { getMembership, matchCurrentMembers, matchMembership } from './queries.ts';
@@ -22,6 +23,8 @@ export async function transferLeaderRole(
     .where(and(matchCurrentMembers(projectId), eq(memberships.role, 'leader')));
   await transaction.update(memberships).set({ role: 'leader' }).where(matchMembership(key));
   await updateProject(transaction, projectId, { ownerId: userId });
+  // A link is permanent, and the new leader can neither see nor revoke an earlier code.
+  await transaction.delete(linkCodes).where(eq(linkCodes.projectId, projectId));
   publishProjectUpdate(transaction, projectId);
 }
 
