@@ -1,6 +1,7 @@
 import { MAX_SHORT_TEXT_LENGTH } from '@harupum/domain/limits';
 import type { ListingFilter } from '@harupum/domain/listing';
 import { REGION_LABELS } from '@harupum/domain/regions';
+import { extractTypedRegion } from '@harupum/domain/regionSearch';
 import { tradeIdSchema, TRADES } from '@harupum/domain/trades';
 import { findTradeIds } from '@harupum/domain/tradeSearch';
 import { useState } from 'react';
@@ -24,9 +25,10 @@ export function ListingFilters({ filter, onChange }: ListingFiltersProps) {
   const { t } = useTranslation('listings');
   const language = useLanguage();
   const [openSheet, setOpenSheet] = useState<keyof ListingFilter | null>(null);
+  const { trade, region } = extractTypedRegion(filter);
 
   function getTradeChipLabel(): string {
-    const tradeIds = findTradeIds(filter.trade);
+    const tradeIds = findTradeIds(trade);
     const tradeCount = tradeIds.length;
     if (tradeCount === tradeIdSchema.options.length) return t('search.allTrades');
     if (tradeCount === 0) return t('search.chooseTrade');
@@ -41,7 +43,7 @@ export function ListingFilters({ filter, onChange }: ListingFiltersProps) {
         label={t('search.label')}
         placeholder={t('search.placeholder')}
         value={filter.trade}
-        onChangeText={(trade) => onChange({ ...filter, trade })}
+        onChangeText={(text) => onChange({ ...filter, trade: text })}
         maxLength={MAX_SHORT_TEXT_LENGTH}
         returnKeyType="search"
         clearButtonMode="always"
@@ -53,14 +55,14 @@ export function ListingFilters({ filter, onChange }: ListingFiltersProps) {
           role="button"
           icon="hammer-outline"
           label={getTradeChipLabel()}
-          selected={filter.trade.trim() !== ''}
+          selected={trade.trim() !== ''}
           onPress={() => setOpenSheet('trade')}
         />
         <Chip
           role="button"
           icon="location-outline"
-          label={filter.region ? REGION_LABELS[filter.region][language] : t('search.allRegions')}
-          selected={filter.region !== ''}
+          label={region ? REGION_LABELS[region][language] : t('search.allRegions')}
+          selected={region !== ''}
           onPress={() => setOpenSheet('region')}
         />
       </Row>
@@ -70,8 +72,8 @@ export function ListingFilters({ filter, onChange }: ListingFiltersProps) {
           allLabel={t('search.allTrades')}
           // The choice fills the search box, so its value is the label.
           options={getTradeOptions(language).map(({ label }) => ({ value: label, label }))}
-          value={filter.trade}
-          onChange={(trade) => onChange({ ...filter, trade })}
+          value={trade}
+          onChange={(value) => onChange({ trade: value, region })}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -80,8 +82,8 @@ export function ListingFilters({ filter, onChange }: ListingFiltersProps) {
           title={t('region')}
           allLabel={t('search.allRegions')}
           options={getRegionOptions(language)}
-          value={filter.region}
-          onChange={(region) => onChange({ ...filter, region })}
+          value={region}
+          onChange={(value) => onChange({ trade, region: value })}
           onClose={() => setOpenSheet(null)}
         />
       )}

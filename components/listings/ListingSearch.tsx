@@ -1,4 +1,5 @@
 import type { ListingFilter } from '@harupum/domain/listing';
+import { extractTypedRegion } from '@harupum/domain/regionSearch';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 
@@ -17,7 +18,7 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 export function ListingSearch() {
   const [enteredFilter, setEnteredFilter] = useState(EMPTY_FILTER);
-  const filter = useDebouncedValue(enteredFilter, SEARCH_DEBOUNCE_MS);
+  const filter = extractTypedRegion(useDebouncedValue(enteredFilter, SEARCH_DEBOUNCE_MS));
   const query = useSearchListingsInfiniteQuery(filter);
   const { refetch } = query;
   const [refreshListings, isRefreshing] = useAction(async () => refetch());

@@ -33,6 +33,7 @@ describe('Find teams', () => {
 
   test.each([
     ['a typed synonym', () => enterText('Search by trade', '목수')],
+    ['a typed region', () => enterText('Search by trade', '부산')],
     ['the trade sheet', () => pressButton('All trades').then(() => pressChip('Formwork'))],
     ['the region sheet', () => pressButton('All regions').then(() => pressChip('Busan'))],
   ])('filters by %s', async (_name, setFilter) => {
