@@ -76,7 +76,10 @@ describe('selectProjectsForDates', () => {
   const sideProject = buildProject({ joinedAt: '2025-12-01T00:00:00.000Z' });
   const state = buildState({
     projects: [archivedProject, sideProject, project],
-    journalEntries: [buildEntry({ projectId: sideProject.id, date: '2026-03-07' })],
+    journalEntries: [
+      buildEntry({ projectId: sideProject.id, date: '2026-03-07' }),
+      buildEntry({ projectId, date: '2026-03-08' }),
+    ],
   });
 
   test("lists the active projects, Home's first", () => {

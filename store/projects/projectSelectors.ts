@@ -5,7 +5,7 @@ import { orderBy } from 'es-toolkit';
 
 import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
 import { selectPaySettings } from '@/store/pay/paySelectors';
-import { selectRecords } from '@/store/sync/syncSelectors';
+import { selectMonths, selectRecords } from '@/store/sync/syncSelectors';
 import type { RootState } from '@/store/types';
 
 /** Every project of the user, archived and former ones included, most recently joined first. */
@@ -22,13 +22,31 @@ export function selectProject(state: RootState, projectId: string): Project | un
   return selectProjects(state).find((project) => project.id === projectId);
 }
 
-/** Returns Home's project: the one with the open attendance, else the last one used. */
+/** The active project with the latest journal entry. */
+const selectLastWorkedProject = createSelector(
+  [selectActiveProjects, selectMonths],
+  (projects, months): Project | undefined => {
+    for (const [, month] of orderBy(Object.entries(months), [([period]) => period], ['desc'])) {
+      const entries = orderBy(Object.values(month.journalEntries), ['date'], ['desc']);
+      const [project] = entries.flatMap((entry) =>
+        projects.filter(({ id }) => id === entry.projectId),
+      );
+      if (project) return project;
+    }
+    return undefined;
+  },
+);
+
+/**
+ * Returns Home's project: the one with the open attendance, else the last one used. A new phone
+ * has no `lastProjectId`, so the journal supplies it.
+ */
 export function selectCurrentProject(state: RootState): Project | undefined {
   const openAttendance = selectOpenAttendance(state);
   const clockedInProject = openAttendance && selectProject(state, openAttendance.projectId);
   const activeProjects = selectActiveProjects(state);
   const lastProject = activeProjects.find(({ id }) => id === state.preferences.lastProjectId);
-  return clockedInProject ?? lastProject ?? activeProjects[0];
+  return clockedInProject ?? lastProject ?? selectLastWorkedProject(state) ?? activeProjects[0];
 }
 
 /** Returns the wage that a new entry of `project` copies: the user's own, else the default. */
