@@ -16,7 +16,8 @@ import { PageMonitor } from './PageMonitor';
 import type { Scene } from './scene';
 
 const { SCREENSHOT_DIRECTORY = 'screenshots', SCREENSHOT_WIDTH } = process.env;
-const VIEWPORTS = [PHONE_VIEWPORT, { width: 360, height: 640 }].filter(
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const VIEWPORTS = [SMALL_VIEWPORT, PHONE_VIEWPORT].filter(
   ({ width }) => !SCREENSHOT_WIDTH || width === Number(SCREENSHOT_WIDTH),
 );
 
@@ -47,6 +48,8 @@ async function openScene(
         route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Scripted error' } }),
     );
   }
+  // What the steps scroll into view at this size is also in view at the larger size.
+  await page.setViewportSize(SMALL_VIEWPORT);
   await page.goto(scene.path);
   await page.waitForFunction(() => document.body.innerText.trim() !== '');
   await monitor.waitUntilIdle();

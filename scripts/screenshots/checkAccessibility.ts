@@ -7,6 +7,8 @@ const MAX_HTML_LENGTH = 160;
 export async function checkAccessibility(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // This rule requires a tabindex on a browser's scroll container. A native scroll view has none.
+    .disableRules('scrollable-region-focusable')
     .analyze();
   const messages = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

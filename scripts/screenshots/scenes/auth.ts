@@ -4,6 +4,7 @@ import type { Translate } from '@/test/browser/BrowserDevice';
 import type { RealServer } from '@/test/RealServer';
 
 import type { Scene } from '../scene';
+import { clickButtons } from '../steps';
 
 const NEW_USER_PHONE = '+821098765432';
 const SIGNED_OUT = { login: null, path: '/' };
@@ -47,4 +48,9 @@ export const scenes: Scene[] = [
   { ...SIGNED_OUT, name: 'auth-wrong-code', runSteps: enterWrongCode },
   { ...SIGNED_OUT, name: 'auth-profile', runSteps: signInAsNewUser },
   { name: 'auth-session-expired', login: 'worker', path: '/', runSteps: expireSession },
+  {
+    ...SIGNED_OUT,
+    name: 'auth-invalid',
+    runSteps: (page, t) => clickButtons(page, t('auth:requestCode')),
+  },
 ];

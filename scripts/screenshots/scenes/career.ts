@@ -4,10 +4,7 @@ import type { Page } from '@playwright/test';
 import type { Translate } from '@/test/browser/BrowserDevice';
 
 import type { Scene } from '../scene';
-
-async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).first().click();
-}
+import { clickButtons, scrollToText } from '../steps';
 
 async function selectDays(page: Page, t: Translate): Promise<void> {
   await page
@@ -28,6 +25,7 @@ async function fillDays(page: Page, t: Translate): Promise<void> {
 }
 
 const LAST_MONTH_PATH = `/career?period=${addMonths(getPeriod(getWorkDate(new Date())), -1)}`;
+const LONG_VALUES = { login: 'worker', hasLongValues: true } as const;
 
 export const scenes: Scene[] = [
   { name: 'career-calendar', login: 'worker', path: LAST_MONTH_PATH },
@@ -51,8 +49,7 @@ export const scenes: Scene[] = [
     name: 'career-summary-projects',
     login: 'worker',
     path: '/career?tab=summary',
-    runSteps: (page, t) =>
-      page.getByText(t('career:byProject')).evaluate((heading) => heading.scrollIntoView()),
+    runSteps: (page, t) => scrollToText(page, t('career:byProject'), 'start'),
   },
   { name: 'career-summary-empty', login: 'newUser', path: '/career?tab=summary' },
   {
@@ -66,5 +63,21 @@ export const scenes: Scene[] = [
     login: 'worker',
     path: '/projects',
     runSteps: (page, t) => clickButtons(page, /한빛아파트/, t('common:previousMonth')),
+  },
+  { name: 'career-calendar-empty', login: 'newUser', path: '/career' },
+  { name: 'career-error', login: 'worker', path: '/career', failingApiPath: '/sync' },
+  { ...LONG_VALUES, name: 'career-calendar-long', path: LAST_MONTH_PATH },
+  {
+    ...LONG_VALUES,
+    name: 'career-day-long',
+    path: LAST_MONTH_PATH,
+    runSteps: (page) => clickButtons(page, /한빛아파트/),
+  },
+  { ...LONG_VALUES, name: 'career-summary-long', path: '/career?tab=summary' },
+  {
+    ...LONG_VALUES,
+    name: 'career-summary-projects-long',
+    path: '/career?tab=summary',
+    runSteps: (page, t) => scrollToText(page, t('career:byProject')),
   },
 ];

@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import type { Translate } from '@/test/browser/BrowserDevice';
 
 import type { Scene } from '../scene';
+import { clickButtons, scrollToText } from '../steps';
 
 async function addExpense(page: Page, t: Translate, amount: string, memo: string): Promise<void> {
-  await page.getByRole('button', { name: t('expenses:add') }).click();
+  await clickButtons(page, t('expenses:add'));
   await page.getByLabel(t('expenses:amount'), { exact: true }).last().fill(amount);
   await page.getByLabel(t('expenses:memo'), { exact: true }).last().fill(memo);
 }
@@ -16,7 +17,7 @@ async function addExpenses(page: Page, t: Translate): Promise<void> {
 }
 
 async function reopenEntry(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('button', { name: t('common:save') }).click();
+  await clickButtons(page, t('common:save'));
   await page
     .getByRole('button', { name: t('journal:pending') })
     .last()
@@ -31,7 +32,7 @@ async function scrollToEnd(page: Page, t: Translate): Promise<void> {
 
 async function openDeleteSheet(page: Page, t: Translate): Promise<void> {
   await reopenEntry(page, t);
-  await page.getByRole('button', { name: t('journal:delete.action') }).click();
+  await clickButtons(page, t('journal:delete.action'));
   await page.getByText(t('journal:delete.title')).waitFor();
 }
 
@@ -39,7 +40,7 @@ async function changeDate(page: Page, t: Translate): Promise<void> {
   await reopenEntry(page, t);
   await page.getByRole('button', { name: t('journal:entry.date') }).click();
   await page.locator('input[type=date]').fill('2020-03-02');
-  await page.getByRole('button', { name: t('common:confirm'), exact: true }).click();
+  await clickButtons(page, t('common:confirm'));
   await page.getByText(t('journal:move.notice')).waitFor();
 }
 
@@ -49,12 +50,21 @@ async function restoreDraft(page: Page, t: Translate): Promise<void> {
   await page.getByText(t('expenses:hint')).scrollIntoViewIfNeeded();
 }
 
-const newEntry = { login: 'worker', path: '/entry' } as const;
+async function saveInvalidWage(page: Page, t: Translate): Promise<void> {
+  await page.getByLabel(t('journal:entry.wage'), { exact: true }).fill('10000001');
+  await clickButtons(page, t('common:save'));
+  await scrollToText(page, t('journal:entry.wage'));
+}
+
+const NEW_ENTRY = { login: 'worker', path: '/entry' } as const;
 
 export const scenes: Scene[] = [
-  { ...newEntry, name: 'entry-expenses', runSteps: addExpenses },
-  { ...newEntry, name: 'entry-end', isOffline: true, runSteps: scrollToEnd },
-  { ...newEntry, name: 'entry-date-change', isOffline: true, runSteps: changeDate },
-  { ...newEntry, name: 'entry-delete', isOffline: true, runSteps: openDeleteSheet },
-  { ...newEntry, name: 'entry-draft', runSteps: restoreDraft },
+  { ...NEW_ENTRY, name: 'entry-expenses', runSteps: addExpenses },
+  { ...NEW_ENTRY, name: 'entry-end', isOffline: true, runSteps: scrollToEnd },
+  { ...NEW_ENTRY, name: 'entry-date-change', isOffline: true, runSteps: changeDate },
+  { ...NEW_ENTRY, name: 'entry-delete', isOffline: true, runSteps: openDeleteSheet },
+  { ...NEW_ENTRY, name: 'entry-draft', runSteps: restoreDraft },
+  { ...NEW_ENTRY, name: 'entry-invalid', runSteps: saveInvalidWage },
+  { ...NEW_ENTRY, name: 'entry-long', hasLongValues: true },
+  { ...NEW_ENTRY, name: 'entry-no-projects', login: 'newUser' },
 ];

@@ -4,13 +4,11 @@ import type { Page } from '@playwright/test';
 import type { Translate } from '@/test/browser/BrowserDevice';
 
 import type { Scene } from '../scene';
+import { clickButtons } from '../steps';
 
 const OFF_SITE_GEOLOCATION = { latitude: 35.1796, longitude: 129.0756, accuracy: 10 };
 const OFFLINE_HOME = { login: 'worker', path: '/', isOffline: true } as const;
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+const LONG_VALUES_HOME = { ...OFFLINE_HOME, hasLongValues: true };
 
 function setDeviceTime(page: Page, time: string, dayOffset = 0): Promise<void> {
   return page.clock.setSystemTime(
@@ -20,8 +18,18 @@ function setDeviceTime(page: Page, time: string, dayOffset = 0): Promise<void> {
 
 async function clockIn(page: Page, t: Translate): Promise<void> {
   await setDeviceTime(page, '07:00');
-  await clickButton(page, t('home:clock.clockIn'));
+  await clickButtons(page, t('home:clock.clockIn'));
   await page.getByText(t('home:status.clockedIn'), { exact: true }).waitFor();
+}
+
+async function clockOut(page: Page, t: Translate): Promise<void> {
+  await clockIn(page, t);
+  await setDeviceTime(page, '17:10');
+  await clickButtons(page, t('home:clock.clockOut'));
+}
+
+function openProjectSwitcher(page: Page, t: Translate): Promise<void> {
+  return page.getByText(t('home:switcher.change'), { exact: true }).click();
 }
 
 async function openNextMorning(page: Page, t: Translate): Promise<void> {
@@ -35,7 +43,7 @@ async function sendRejectedClockIn(page: Page, t: Translate): Promise<void> {
   await page.route('**/attendances/*', (route) =>
     route.fulfill({ status: 422, json: { code: 'project_archived', message: 'Scripted error' } }),
   );
-  await clickButton(page, t('home:clock.clockIn'));
+  await clickButtons(page, t('home:clock.clockIn'));
 }
 
 export const scenes: Scene[] = [
@@ -68,17 +76,13 @@ export const scenes: Scene[] = [
     ...OFFLINE_HOME,
     name: 'home-clock-out-summary',
     geolocation: OFF_SITE_GEOLOCATION,
-    runSteps: async (page, t) => {
-      await clockIn(page, t);
-      await setDeviceTime(page, '17:10');
-      await clickButton(page, t('home:clock.clockOut'));
-    },
+    runSteps: clockOut,
   },
   {
     name: 'home-project-switcher',
     login: 'worker',
     path: '/',
-    runSteps: (page, t) => page.getByText(t('home:switcher.change'), { exact: true }).click(),
+    runSteps: openProjectSwitcher,
   },
   { ...OFFLINE_HOME, name: 'home-auto-closed', runSteps: openNextMorning },
   {
@@ -86,7 +90,7 @@ export const scenes: Scene[] = [
     name: 'home-auto-close-review',
     runSteps: async (page, t) => {
       await openNextMorning(page, t);
-      await clickButton(page, t('home:review.action'));
+      await clickButtons(page, t('home:review.action'));
     },
   },
   { name: 'home-failed-item', login: 'worker', path: '/', runSteps: sendRejectedClockIn },
@@ -102,4 +106,13 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'failed-items-empty', login: 'worker', path: '/failed-items' },
+  { ...LONG_VALUES_HOME, name: 'home-long' },
+  { ...LONG_VALUES_HOME, name: 'home-project-switcher-long', runSteps: openProjectSwitcher },
+  {
+    ...LONG_VALUES_HOME,
+    name: 'home-clock-out-summary-long',
+    geolocation: OFF_SITE_GEOLOCATION,
+    runSteps: clockOut,
+  },
+  { name: 'not-found', login: 'worker', path: '/unknown' },
 ];

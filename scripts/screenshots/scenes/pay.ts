@@ -3,35 +3,29 @@ import type { Page } from '@playwright/test';
 import type { Translate } from '@/test/browser/BrowserDevice';
 
 import type { Scene } from '../scene';
+import { scrollToText } from '../steps';
 
 const TEAM_PROJECT_NAME = '한빛아파트';
 
-async function clickButton(page: Page, name: string): Promise<void> {
+async function clickLastButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).last().click();
 }
 
-async function scrollToText(page: Page, text: string): Promise<void> {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
 async function openLastMonth(page: Page, t: Translate, projectName: string): Promise<void> {
-  await clickButton(page, projectName);
-  await clickButton(page, t('common:previousMonth'));
+  await clickLastButton(page, projectName);
+  await clickLastButton(page, t('common:previousMonth'));
   await scrollToText(page, t('pay:settings.title'));
 }
 
 async function openSettlement(page: Page, t: Translate, projectName: string): Promise<void> {
   await openLastMonth(page, t, projectName);
-  await clickButton(page, t('pay:settlement'));
+  await clickLastButton(page, t('pay:settlement'));
   await page.getByText(t('pay:breakdown')).waitFor();
 }
 
 async function openSettings(page: Page, t: Translate): Promise<void> {
-  await clickButton(page, TEAM_PROJECT_NAME);
-  await clickButton(page, t('pay:settings.title'));
+  await clickLastButton(page, TEAM_PROJECT_NAME);
+  await clickLastButton(page, t('pay:settings.title'));
   await page.getByText(t('pay:settings.privacy')).waitFor();
 }
 
@@ -59,7 +53,7 @@ export const scenes: Scene[] = [
     isOffline: true,
     runSteps: async (page, t) => {
       await openSettlement(page, t, TEAM_PROJECT_NAME);
-      await clickButton(page, t('pay:paidInFull.action'));
+      await clickLastButton(page, t('pay:paidInFull.action'));
       await scrollToText(page, t('pay:payments.pending'));
     },
   },
@@ -68,7 +62,7 @@ export const scenes: Scene[] = [
     name: 'pay-payment-form',
     runSteps: async (page, t) => {
       await openSettlement(page, t, TEAM_PROJECT_NAME);
-      await clickButton(page, '가불');
+      await clickLastButton(page, '가불');
       await page.getByText(t('pay:payments.edit')).waitFor();
     },
   },
@@ -85,7 +79,21 @@ export const scenes: Scene[] = [
     name: 'pay-outstanding',
     login: 'worker',
     path: '/career?tab=summary',
-    runSteps: (page, t) =>
-      page.getByText(t('pay:outstanding.title')).evaluate((heading) => heading.scrollIntoView()),
+    runSteps: (page, t) => scrollToText(page, t('pay:outstanding.title'), 'start'),
+  },
+  {
+    ...PROJECT_LIST,
+    name: 'pay-settlement-long',
+    hasLongValues: true,
+    runSteps: (page, t) => openSettlement(page, t, TEAM_PROJECT_NAME),
+  },
+  {
+    ...PROJECT_LIST,
+    name: 'pay-settlement-empty',
+    runSteps: async (page, t) => {
+      await openSettlement(page, t, '성수동');
+      await clickLastButton(page, t('common:previousMonth'));
+      await clickLastButton(page, t('common:previousMonth'));
+    },
   },
 ];
