@@ -1,36 +1,41 @@
-import type { Page } from '@playwright/test';
+import { buffer } from 'node:stream/consumers';
 
-import { TEST_LOGINS } from '@/dev/seed/testLogins';
+import { PDF_MIME_TYPE } from '@harupum/domain/document';
+import type { Page } from '@playwright/test';
+import PDFDocument from 'pdfkit';
+
 import type { Translate } from '@/test/browser/BrowserDevice';
-import type { RealServer } from '@/test/RealServer';
-import { createHttpClient } from '@/test/testBackend';
 
 import type { Scene } from '../scene';
+import { clickButtons, scrollToText } from '../steps';
+import { EMPTY_TEAM_LEADER, EMPTY_TEAM_PROJECT_NAME, openProjectTab } from '../teamSteps';
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
+const WORKER_HOME = { login: 'worker', path: '/' } as const;
+const WORKER_PROJECTS = { login: 'worker', path: '/projects' } as const;
+const UNLINKED_PROJECTS = { login: EMPTY_TEAM_LEADER, path: '/projects' } as const;
 
-async function openDocumentsTab(page: Page, t: Translate): Promise<void> {
-  await clickButton(page, '한빛아파트 2공구');
-  await page.getByRole('tab', { name: t('documents:tab') }).click();
+function openDocumentsTab(page: Page, t: Translate): Promise<void> {
+  return openProjectTab(page, t('documents:tab'));
 }
 
 async function openContract(page: Page, t: Translate): Promise<void> {
   await openDocumentsTab(page, t);
-  await clickButton(page, t('documents:types.contract'));
+  await clickButtons(page, new RegExp(t('documents:types.contract')));
   await page.getByRole('button', { name: t('common:share') }).waitFor();
 }
 
 async function acknowledgeContract(page: Page, t: Translate): Promise<void> {
   await openContract(page, t);
-  await clickButton(page, t('documents:acknowledgement.action'));
-  await clickButton(page, t('documents:acknowledgement.confirm'));
+  await clickButtons(
+    page,
+    t('documents:acknowledgement.action'),
+    t('documents:acknowledgement.confirm'),
+  );
   await page.getByText(t('documents:acknowledgement.title')).waitFor({ state: 'detached' });
 }
 
 function openPayslip(page: Page, t: Translate): Promise<void> {
-  return clickButton(page, t('documents:types.payslip'));
+  return clickButtons(page, new RegExp(t('documents:types.payslip')));
 }
 
 async function readPayslip(page: Page, t: Translate): Promise<void> {
@@ -38,51 +43,53 @@ async function readPayslip(page: Page, t: Translate): Promise<void> {
   await page.getByRole('button', { name: t('common:share') }).waitFor();
 }
 
-/** Creates an unlinked project first, because the demo team's project is linked. */
-async function openLinkSheet(page: Page, t: Translate, server: RealServer): Promise<void> {
-  const { identifier } = TEST_LOGINS.leader;
-  const { body: session } = await createHttpClient(server).post('/dev/sessions', { identifier });
-  const projectId = crypto.randomUUID();
-  await createHttpClient(server, session.token).put(`/projects/${projectId}`, {
-    type: 'team',
-    name: '미사 지식산업센터',
-    defaultWageKrw: 230_000,
-    startDate: '2026-01-05',
-  });
-  await page.goto(`/project/${projectId}?tab=team`);
-  await clickButton(page, t('company:link.title'));
+async function openEncryptedPayslip(page: Page, t: Translate): Promise<void> {
+  const pdf = new PDFDocument({ userPassword: '730415' });
+  pdf.end();
+  const body = await buffer(pdf);
+  await page.route('**/documents/*/file', (route) =>
+    route.fulfill({ contentType: PDF_MIME_TYPE, body }),
+  );
+  await openPayslip(page, t);
+  await page.getByText(t('documents:password.required')).waitFor();
 }
 
-async function createLinkCode(page: Page, t: Translate, server: RealServer): Promise<void> {
-  await openLinkSheet(page, t, server);
-  await clickButton(page, t('company:link.create'));
+async function submitIncorrectPassword(page: Page, t: Translate): Promise<void> {
+  await openEncryptedPayslip(page, t);
+  await page.getByLabel(t('documents:password.label'), { exact: true }).fill('000000');
+  await clickButtons(page, t('documents:password.submit'));
+  await page.getByText(t('documents:password.incorrect')).waitFor();
+}
+
+async function openLinkSheet(page: Page, t: Translate): Promise<void> {
+  await openProjectTab(page, t('team:tab'), EMPTY_TEAM_PROJECT_NAME);
+  await clickButtons(page, new RegExp(t('company:link.title')));
+}
+
+async function createLinkCode(page: Page, t: Translate): Promise<void> {
+  await openLinkSheet(page, t);
+  await clickButtons(page, t('company:link.create'));
   await page.getByRole('button', { name: t('company:code.share') }).waitFor();
 }
 
 async function scrollToCompany(page: Page, t: Translate): Promise<void> {
-  await clickButton(page, '한빛아파트 2공구');
-  await page.getByRole('tab', { name: t('team:tab'), exact: true }).click();
-  await page
-    .getByText(t('company:linkedSince', { date: '' }).trim())
-    .last()
-    .scrollIntoViewIfNeeded();
+  await openProjectTab(page, t('team:tab'));
+  await scrollToText(page, t('team:company'), 'start');
 }
 
 export const scenes: Scene[] = [
-  { name: 'documents-badge', login: 'worker', path: '/' },
-  { name: 'documents-list', login: 'worker', path: '/projects', runSteps: openDocumentsTab },
+  { ...WORKER_HOME, name: 'documents-badge' },
+  { ...WORKER_PROJECTS, name: 'documents-list', runSteps: openDocumentsTab },
   { name: 'documents-empty', login: 'helper', path: '/projects', runSteps: openDocumentsTab },
-  { name: 'document-contract', login: 'worker', path: '/projects', runSteps: openContract },
-  { name: 'document-offline', login: 'worker', path: '/', isOffline: true, runSteps: openPayslip },
+  { ...WORKER_PROJECTS, name: 'document-contract', runSteps: openContract },
+  { ...WORKER_HOME, name: 'document-offline', isOffline: true, runSteps: openPayslip },
   { name: 'document-withdrawn', login: 'worker', path: '/document/withdrawn' },
-  { name: 'document-payslip', login: 'worker', path: '/', runSteps: readPayslip },
-  {
-    name: 'document-acknowledged',
-    login: 'worker',
-    path: '/projects',
-    runSteps: acknowledgeContract,
-  },
-  { name: 'company-link', login: 'leader', path: '/', runSteps: openLinkSheet },
-  { name: 'company-card', login: 'worker', path: '/projects', runSteps: scrollToCompany },
-  { name: 'company-code', login: 'leader', path: '/', runSteps: createLinkCode },
+  { ...WORKER_HOME, name: 'document-password', runSteps: openEncryptedPayslip },
+  { ...WORKER_HOME, name: 'document-password-error', runSteps: submitIncorrectPassword },
+  { ...WORKER_HOME, name: 'document-payslip', runSteps: readPayslip },
+  { ...WORKER_PROJECTS, name: 'document-acknowledged', runSteps: acknowledgeContract },
+  { ...UNLINKED_PROJECTS, name: 'company-link', runSteps: openLinkSheet },
+  { ...WORKER_PROJECTS, name: 'company-card', runSteps: scrollToCompany },
+  { ...WORKER_PROJECTS, name: 'company-card-long', hasLongValues: true, runSteps: scrollToCompany },
+  { ...UNLINKED_PROJECTS, name: 'company-code', runSteps: createLinkCode },
 ];

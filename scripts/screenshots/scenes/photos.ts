@@ -4,53 +4,67 @@ import { drawSitePicture } from '@/dev/seed/sitePictures';
 import type { Translate } from '@/test/browser/BrowserDevice';
 
 import type { Scene } from '../scene';
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
+import { clickButtons } from '../steps';
+import {
+  EMPTY_TEAM_LEADER,
+  EMPTY_TEAM_PROJECT_NAME,
+  openProjectTab,
+  PERSONAL_PROJECT_NAME,
+} from '../teamSteps';
 
 async function waitForImages(page: Page): Promise<void> {
   await page.locator('img[src^="blob:"]').first().waitFor();
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
 }
 
-async function openPhotosTab(page: Page, t: Translate, projectName: RegExp): Promise<void> {
-  await clickButton(page, projectName);
-  await page.getByRole('tab', { name: t('photos:tab') }).click();
+function openPhotosTab(page: Page, t: Translate): Promise<void> {
+  return openProjectTab(page, t('photos:tab'));
+}
+
+function createEmptyScene(filter: 'team' | 'issues' | 'journal'): Scene {
+  return {
+    name: `photos-${filter}-empty`,
+    login: EMPTY_TEAM_LEADER,
+    path: '/projects',
+    runSteps: async (page, t) => {
+      await openProjectTab(page, t('photos:tab'), EMPTY_TEAM_PROJECT_NAME);
+      await page.getByRole('radio', { name: t(`photos:filters.${filter}`) }).click();
+    },
+  };
 }
 
 async function openFeed(page: Page, t: Translate): Promise<void> {
-  await openPhotosTab(page, t, /한빛아파트 2공구/);
+  await openPhotosTab(page, t);
   await waitForImages(page);
 }
 
 async function openJournalPhotos(page: Page, t: Translate): Promise<void> {
-  await openPhotosTab(page, t, /성수동 상가 리모델링/);
+  await openProjectTab(page, t('photos:tab'), PERSONAL_PROJECT_NAME);
   await waitForImages(page);
 }
 
 async function openEntryPhotos(page: Page, t: Translate): Promise<void> {
   await openJournalPhotos(page, t);
-  await clickButton(page, t('photos:journal.openEntry'));
+  await clickButtons(page, t('photos:journal.openEntry'));
   await page.getByText(t('photos:field.hint')).scrollIntoViewIfNeeded();
 }
 
 async function openViewer(page: Page, t: Translate): Promise<void> {
   await openFeed(page, t);
-  await clickButton(page, t('photos:viewer.open'));
+  await clickButtons(page, t('photos:viewer.open'));
   await page.getByRole('dialog').locator('img').waitFor();
 }
 
 async function openCamera(page: Page, t: Translate): Promise<void> {
   await openFeed(page, t);
-  await clickButton(page, t('photos:takePhoto'));
+  await clickButtons(page, t('photos:takePhoto'));
   await page.getByRole('button', { name: t('photos:camera.shutter'), disabled: false }).waitFor();
 }
 
 async function pickFeedPhoto(page: Page, t: Translate): Promise<void> {
-  await openPhotosTab(page, t, /한빛아파트 2공구/);
+  await openPhotosTab(page, t);
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, t('photos:openGallery'));
+  await clickButtons(page, t('photos:openGallery'));
   await (
     await fileChooser
   ).setFiles({ name: 'site.jpg', mimeType: 'image/jpeg', buffer: await drawSitePicture('tower') });
@@ -59,7 +73,7 @@ async function pickFeedPhoto(page: Page, t: Translate): Promise<void> {
 
 async function postFeedPhoto(page: Page, t: Translate): Promise<void> {
   await pickFeedPhoto(page, t);
-  await clickButton(page, t('photos:form.submit'));
+  await clickButtons(page, t('photos:form.submit'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
@@ -69,9 +83,9 @@ async function openFailedPhotos(page: Page, t: Translate): Promise<void> {
   );
   await postFeedPhoto(page, t);
   await page.getByText(t('errors:photo_too_large')).waitFor();
-  await clickButton(page, t('common:back'));
+  await clickButtons(page, t('common:back'));
   await page.getByRole('tab', { name: t('common:tabs.home') }).click();
-  await clickButton(page, t('photos:failed.review'));
+  await clickButtons(page, t('photos:failed.review'));
   await waitForImages(page);
 }
 
@@ -86,4 +100,18 @@ export const scenes: Scene[] = [
   { ...start, name: 'photos-post', runSteps: pickFeedPhoto },
   { ...start, name: 'photos-offline', isOffline: true, runSteps: postFeedPhoto },
   { ...start, name: 'photos-failed', runSteps: openFailedPhotos },
+  { ...start, name: 'photos-feed-long', hasLongValues: true, runSteps: openFeed },
+  {
+    ...start,
+    name: 'photos-error',
+    failingApiPath: '/photos',
+    runSteps: async (page, t) => {
+      await openPhotosTab(page, t);
+      await page.getByText(t('common:loadFailed')).waitFor();
+    },
+  },
+  { name: 'photos-failed-empty', login: 'worker', path: '/failed-photos' },
+  createEmptyScene('team'),
+  createEmptyScene('issues'),
+  createEmptyScene('journal'),
 ];
