@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { escapeRegExp } from 'es-toolkit';
 
 import { pressButton } from './pressButton';
 
@@ -10,9 +11,14 @@ export async function enterText(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Opens a date, time or picker control, whose name is `label` followed by its value. */
+export async function pressSelectBox(label: string): Promise<void> {
+  await pressButton(new RegExp(`^${escapeRegExp(label)}, `));
+}
+
 /** Sets a `DateField` (YYYY-MM-DD) or a `TimeField` (HH:mm) through `FakeDateTimePicker`. */
 export async function pickDateTime(label: string, value: string): Promise<void> {
-  await pressButton(label);
+  await pressSelectBox(label);
   const picker = within(await screen.findByTestId('date-time-picker'));
   await fireEvent.changeText(picker.getByLabelText(label), value);
   await fireEvent.press(picker.getByRole('button', { name: 'OK' }));

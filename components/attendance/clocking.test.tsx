@@ -8,6 +8,7 @@ import { saveWorkUnits } from '@/store/journal/journalThunks';
 import { createTestPhone } from '@/test/createTestPhone';
 import { buildProject } from '@/test/factories/project';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
+import { pressSelectBox } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 
@@ -292,7 +293,7 @@ describe('a forgotten clock-out', () => {
 
   async function enterClockOutTime(time) {
     await pressButton('Review');
-    await pressButton('Clock-out time');
+    await pressSelectBox('Clock-out time');
     await fireEvent.changeText(await screen.findByDisplayValue('16:00'), time);
     await pressButton('OK');
   }

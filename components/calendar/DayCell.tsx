@@ -25,23 +25,24 @@ interface DayCellProps {
 }
 
 export function DayCell({ day, isToday, checked, disabled, onPress }: DayCellProps) {
-  const { t } = useTranslation(['calendar', 'journal']);
+  const { t } = useTranslation('calendar');
   const { formatUnits, formatWeekday } = useFormat();
   const { date, projectUnits, markers } = day;
   const dayNumber = Number(date.slice(8));
   const holidayName = findHolidayName(date);
   const isCheckbox = checked !== undefined;
 
+  const badgeText = projectUnits
+    .map(({ workUnits }) => (workUnits === 0 ? t('dayOff') : formatUnits(workUnits)))
+    .join(' + ');
+  const endsWithNumber = (projectUnits.at(-1)?.workUnits ?? 0) > 0;
+  // Voice control finds the cell by its visible text, so the badges follow the day number.
   const label = compact([
     t('dayLabel', { day: dayNumber, weekday: formatWeekday(getWeekday(date)) }),
+    endsWithNumber ? t('unitsLabel', { units: badgeText }) : badgeText,
+    ...projectUnits.map(({ project }) => project.name),
     isToday && t('today'),
     holidayName && t('holiday', { name: holidayName }),
-    ...projectUnits.flatMap(({ project, workUnits }) => [
-      project.name,
-      workUnits === 0
-        ? t('journal:dayOff')
-        : t('journal:unitCount', { units: formatUnits(workUnits) }),
-    ]),
     ...markers.map((marker) => t(`markers.${marker}`)),
   ]).join(', ');
 

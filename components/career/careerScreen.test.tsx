@@ -51,7 +51,7 @@ describe('calendar', () => {
 
     const cell = await screen.findByRole('button', { name: /^Thu 5,/ });
 
-    expect(cell).toHaveAccessibleName('Thu 5, 판교 상가, 0.5 units, 한빛아파트, 1.5 units');
+    expect(cell).toHaveAccessibleName('Thu 5, 0.5 + 1.5 units, 판교 상가, 한빛아파트');
   });
 
   test("displays only the project's units in its Journal tab", async () => {
@@ -59,7 +59,7 @@ describe('calendar', () => {
 
     const cell = await screen.findByRole('button', { name: /^Thu 5,/ });
 
-    expect(cell).toHaveAccessibleName('Thu 5, 한빛아파트, 1.5 units');
+    expect(cell).toHaveAccessibleName('Thu 5, 1.5 units, 한빛아파트');
   });
 
   test('marks an auto-closed day', async () => {
@@ -82,7 +82,7 @@ describe('calendar', () => {
     await pressChip('1.5');
 
     expect(
-      await screen.findByRole('button', { name: 'Wed 4, 한빛아파트, 1.5 units' }),
+      await screen.findByRole('button', { name: 'Wed 4, 1.5 units, 한빛아파트' }),
     ).toBeOnTheScreen();
   });
 

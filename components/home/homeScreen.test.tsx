@@ -12,7 +12,7 @@ import { renderApp } from '@/test/renderApp';
 
 const project = buildProject({ joinedAt: '2026-02-01T00:00:00.000Z' });
 const otherProject = buildProject({ name: '판교 물류센터' });
-const SWITCHER_LABEL = `Change project: ${project.name}`;
+const SWITCHER_LABEL = `${project.name}, change project`;
 
 async function renderHome(records = {}) {
   return renderApp({
@@ -71,7 +71,7 @@ describe('project switcher', () => {
   async function switchToOtherProject() {
     await pressButton(SWITCHER_LABEL);
     await fireEvent.press(await screen.findByRole('radio', { name: otherProject.name }));
-    await screen.findByRole('button', { name: `Change project: ${otherProject.name}` });
+    await screen.findByRole('button', { name: `${otherProject.name}, change project` });
   }
 
   test('clocks in on the chosen project', async () => {

@@ -4,7 +4,7 @@ import { createTestPhone } from '@/test/createTestPhone';
 import { buildAttendance, buildEntry } from '@/test/factories/journal';
 import { buildProject } from '@/test/factories/project';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { enterText, pickDateTime, pressChip } from '@/test/formActions';
+import { enterText, pickDateTime, pressChip, pressSelectBox } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 
@@ -105,7 +105,7 @@ describe('new entry', () => {
 
   test('takes the wage of the chosen project', async () => {
     await openPath('/entry');
-    await pressButton('Project');
+    await pressSelectBox('Project');
 
     await fireEvent(screen.getAllByLabelText('Project').at(-1), 'valueChange', otherProject.id);
 
@@ -168,7 +168,7 @@ describe('saved entry', () => {
   test('lists each attendance of the day', async () => {
     await openPath(SAVED_ENTRY_PATH, { attendances: [attendance, buildAttendance({ projectId })] });
 
-    expect(await screen.findAllByRole('button', { name: 'Clock-in time' })).toHaveLength(2);
+    expect(await screen.findAllByRole('button', { name: /^Clock-in time/ })).toHaveLength(2);
   });
 
   test('suggests units from the edited times', async () => {

@@ -4,7 +4,7 @@ import { openURL } from 'expo-linking';
 import { buildApplication, buildListing } from '@/test/factories/listing';
 import { buildProject } from '@/test/factories/project';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { enterText } from '@/test/formActions';
+import { enterText, pressSelectBox } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
 import { pressCheckbox } from '@/test/pressCheckbox';
 import { renderApp } from '@/test/renderApp';
@@ -22,7 +22,7 @@ async function openScreen(path, records = {}) {
 
 describe('Listing form', () => {
   async function pickOption(label, value) {
-    await pressButton(label);
+    await pressSelectBox(label);
     await fireEvent(screen.getAllByLabelText(label).at(-1), 'valueChange', value);
     await pressButton('OK');
   }

@@ -3,6 +3,7 @@ const en = {
   headline: '{{units}} units · {{pay}}',
   today: 'Today',
   thisMonth: 'This month',
+  unitsLabel: '{{units}} units',
   dayOff: 'Off',
   holiday: 'Public holiday ({{name}})',
   markers: {
@@ -38,10 +39,11 @@ const en = {
 };
 
 const ko: typeof en = {
-  dayLabel: '{{day}}일 {{weekday}}요일',
+  dayLabel: '{{weekday}}요일 {{day}}',
   headline: '{{units}}공수 · {{pay}}',
   today: '오늘',
   thisMonth: '이번 달',
+  unitsLabel: '{{units}} 공수',
   dayOff: '휴무',
   holiday: '공휴일 · {{name}}',
   markers: { needsReview: '확인 필요', clockedIn: '근무 중', hasDetails: '메모·경비·사진' },
@@ -66,8 +68,8 @@ const ko: typeof en = {
     next: '다음',
     title_one: '고른 {{count}}일 기록',
     title_other: '고른 {{count}}일 기록',
-    saved_one: '{{count}}일을 기록했어요',
-    saved_other: '{{count}}일을 기록했어요',
+    saved_one: '{{count}}일 치를 기록했어요',
+    saved_other: '{{count}}일 치를 기록했어요',
     undo: '되돌리기',
   },
 };

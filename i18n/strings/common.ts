@@ -61,7 +61,7 @@ const ko: typeof en = {
   currencyUnit: '원',
   previousMonth: '이전 달',
   nextMonth: '다음 달',
-  labelWithBadge: '{{label}}, 새 항목 {{badgeCount}}개',
+  labelWithBadge: '{{label}} {{badgeCount}}, 새 항목',
   loadFailed: '불러오지 못했어요',
   tabs: { home: '홈', projects: '현장', logDay: '공수 기록', career: '경력', findTeams: '팀 찾기' },
   discardChanges: {

@@ -2,7 +2,7 @@ const en = {
   greeting: 'Hello, {{name}}',
   switcher: {
     title: 'Where are you working?',
-    label: 'Change project: {{name}}',
+    label: '{{name}}, change project',
     change: 'Change',
     create: 'Create project',
   },
@@ -73,7 +73,7 @@ const ko: typeof en = {
   greeting: '{{name}}님, 안녕하세요',
   switcher: {
     title: '어느 현장에서 일하세요?',
-    label: '현장 변경: {{name}}',
+    label: '현장 {{name}}, 변경',
     change: '변경',
     create: '현장 만들기',
   },

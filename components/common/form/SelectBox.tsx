@@ -42,8 +42,7 @@ export function SelectBox({
   return (
     <View style={[controlStyles.box, invalid && controlStyles.invalid]}>
       <Touchable
-        aria-label={label}
-        accessibilityValue={{ text: displayedText }}
+        aria-label={`${label}, ${displayedText}`}
         onPress={openPicker}
         style={[controlStyles.content, styles.button, isClearable && styles.clearableButton]}
       >

@@ -101,7 +101,7 @@ describe('fields', () => {
   test('DateField opens at the current date when empty', async () => {
     await openForm({ field: <DateField name="value" label="Date" /> });
 
-    await pressButton('Date');
+    await pressButton('Date, Select');
     await pressButton('OK');
 
     expect(screen.getByText('Mon, Mar 9, 2026')).toBeOnTheScreen();
@@ -136,7 +136,7 @@ describe('fields', () => {
 
     await openForm({ field, initialValue: 'tools' });
 
-    expect(screen.getByRole('button', { name: 'Category' })).toHaveTextContent(/Tools/);
+    expect(screen.getByRole('button', { name: 'Category, Tools' })).toHaveTextContent(/Tools/);
   });
 
   test('SwitchField toggles when its label is pressed', async () => {
