@@ -96,6 +96,15 @@ describe('Applicants', () => {
     expect(openURL).toHaveBeenLastCalledWith(expectedUrl);
   });
 
+  test("Home's card opens the applicants", async () => {
+    const applications = [buildApplication({ listing, applicantId: crypto.randomUUID() })];
+    await openScreen('/', { projects: [project], applications });
+
+    await pressButton(/Applicants \(1\)/);
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
   test('declining clears the badge', async () => {
     const { api } = await openTeamTab();
     await screen.findByRole('tab', { name: 'Team, 1 new' });

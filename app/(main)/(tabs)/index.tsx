@@ -1,6 +1,7 @@
 import { getPeriod } from '@harupum/domain/time';
 import { useTranslation } from 'react-i18next';
 
+import { PendingApplicantsCards } from '@/components/applications/PendingApplicantsCards';
 import { AutoCloseBanner } from '@/components/attendance/AutoCloseBanner';
 import { LocationExplanationSheet } from '@/components/attendance/LocationExplanationSheet';
 import { OpenAttendanceCard } from '@/components/attendance/OpenAttendanceCard';
@@ -76,6 +77,7 @@ export default function HomeScreen() {
             <TodayCard project={project} today={today} />
           )}
           <TbmConfirmationCards />
+          <PendingApplicantsCards />
           <TodayTasksCard />
           <MonthSummaryCard period={getPeriod(today)} />
         </>
