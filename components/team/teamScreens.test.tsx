@@ -2,7 +2,12 @@ import { createTimestamp } from '@harupum/domain/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
+import { savePreferences } from '@/store/preferences/preferencesThunks';
+import { selectCurrentProject } from '@/store/projects/projectSelectors';
+import { saveProject } from '@/store/projects/projectThunks';
 import { selectClockedInUserIds } from '@/store/team/teamSelectors';
+import { joinTeam } from '@/store/team/teamThunks';
+import { createTestPhone } from '@/test/createTestPhone';
 import { buildAttendance } from '@/test/factories/journal';
 import { buildMembership } from '@/test/factories/membership';
 import { buildProject } from '@/test/factories/project';
@@ -198,6 +203,18 @@ describe('Join team', () => {
     expect(await screen.findByText('판교 상가')).toBeOnTheScreen();
     expect(screen.getByText('Who sees what')).toBeOnTheScreen();
     expect(phone.network.findRequests('POST', '/memberships')).toEqual([]);
+  });
+
+  test("makes the joined project Home's project", async () => {
+    const { api, invite } = await startApiWithInvite();
+    const phone = await createTestPhone({ backend: api });
+    const ownProject = buildProject();
+    await phone.dispatch(saveProject(ownProject.id, ownProject));
+    await phone.dispatch(savePreferences({ lastProjectId: ownProject.id }));
+
+    await phone.dispatch(joinTeam(invite.code));
+
+    expect(selectCurrentProject(phone.getState()).id).toBe(invite.projectId);
   });
 
   test('looks up a pasted link', async () => {

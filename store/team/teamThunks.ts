@@ -3,6 +3,7 @@ import type { Membership, MembershipParams } from '@harupum/domain/membership';
 
 import { deleteInvite, deleteProjectInvites, postInvite } from '@/services/inviteService';
 import { deleteMembership, patchMembership, postMembership } from '@/services/membershipService';
+import { savePreferences } from '@/store/preferences/preferencesThunks';
 import { runOnlineAction } from '@/store/sync/runOnlineAction';
 import { runSync } from '@/store/sync/runSync';
 import { selectClockedInUserIds } from '@/store/team/teamSelectors';
@@ -20,8 +21,14 @@ export function revokeProjectInvites(projectId: string): AppThunk<Promise<null>>
   return runOnlineAction((apiClient) => deleteProjectInvites(apiClient, projectId));
 }
 
-export function joinTeam(inviteCode: string): AppThunk<Promise<Membership>> {
-  return runOnlineAction((apiClient) => postMembership(apiClient, inviteCode));
+/** Also makes the team's project Home's project. */
+export function joinTeam(inviteCode: string): AppThunk {
+  return async (dispatch) => {
+    const { projectId } = await dispatch(
+      runOnlineAction((apiClient) => postMembership(apiClient, inviteCode)),
+    );
+    await dispatch(savePreferences({ lastProjectId: projectId }));
+  };
 }
 
 /** Leaves the team when `member` is the user, and otherwise removes `member`. */
