@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { PdfViewProps } from '@/services/device/NativePdfView';
 
@@ -18,8 +18,10 @@ export function BrowserPdfView({
   onError,
 }: PdfViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
+  const [hasPages, setHasPages] = useState(false);
   const showPages = useEffectEvent((canvases: HTMLCanvasElement[]) => {
     containerRef.current?.replaceChildren(...canvases);
+    setHasPages(true);
     onLoad();
   });
   const reportError = useEffectEvent(({ name }: Error) =>
@@ -40,6 +42,7 @@ export function BrowserPdfView({
   return (
     <View testID="pdf-view" style={style}>
       <div ref={containerRef} tabIndex={0} style={{ flex: '1 1 0', overflowY: 'auto' }} />
+      {!hasPages && <ActivityIndicator aria-hidden size="large" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
