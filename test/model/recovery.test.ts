@@ -122,6 +122,21 @@ test('an entry that was deleted after the restore is not sent again', async () =
   assert.deepEqual((await assertConverged(phones)).journalEntries, []);
 });
 
+test("a restore that lost only the phones' cursor lists no later edit for review", async () => {
+  const { userId, phones, phone, otherPhone, dayKey } = await createRecoveryScenario();
+  phone.network.addFault({ type: 'status503', target: 'pull', skipCount: 0 });
+  await phone.runAction(saveEntry(dayKey, { workUnits: 1 }));
+  const restoreBackup = await backUpUser(userId);
+  await syncPhones(phones);
+  await restoreBackup();
+  await syncPhones(phones);
+
+  await phone.runAction(saveEntry(dayKey, { workUnits: 2 }));
+  await otherPhone.runSync();
+
+  assert.deepEqual(listMutationsForReview(otherPhone), []);
+});
+
 test('an interrupted recovery lists a lost project edit once', async () => {
   const { phone, dayKey, restoreBackup } = await createRecoveryScenario();
   await phone.runAction(saveProject(dayKey.projectId, { defaultWageKrw: 200_000 }));

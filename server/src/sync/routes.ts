@@ -2,7 +2,7 @@ import { type SyncPage, syncPageSchema, syncQuerySchema } from '@harupum/domain/
 
 import type { App, ServerContext } from '../context.ts';
 import { runTransaction, type Transaction } from '../database/transaction.ts';
-import { insertCursor, isCursorIssued } from './cursors.ts';
+import { getCursorStatus, insertCursor } from './cursors.ts';
 import { findPageEndVersion, getSyncVersion, listChanges } from './queries.ts';
 
 const NO_CHANGES = {
@@ -40,14 +40,13 @@ export function registerSyncRoute(app: App, context: ServerContext): void {
     },
     async ({ userId, query: { cursor = '0' } }) => {
       const cursorVersion = Number(cursor);
-      // Most pulls find no change, which one query can tell without a transaction.
-      if (cursorVersion === (await getSyncVersion(context.database, userId))) {
-        return { ...NO_CHANGES, cursor, hasMore: false };
-      }
-      const isIssued = await isCursorIssued(context.database, {
+      const { isIssued, isCurrent } = await getCursorStatus(context.database, {
         userId,
         syncVersion: cursorVersion,
       });
+      // Most pulls find no change, which needs no transaction.
+      if (isIssued && isCurrent) return { ...NO_CHANGES, cursor, hasMore: false };
+
       const page = await runTransaction(
         context,
         (snapshot) => readSyncPage(snapshot, userId, cursorVersion),
