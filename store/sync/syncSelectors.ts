@@ -1,4 +1,4 @@
-import { createNextState, createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createNextState, createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectUserId } from '@/store/session/sessionSelectors';
 import { createEmptyMonth } from '@/store/sync/monthRecords';
@@ -41,6 +41,8 @@ export function selectMonth(state: RootState, period: string): MonthRecords {
 export const selectPendingItems = createSelector(
   [selectQueueItems, (state: RootState) => state.queue.sentSequence],
   (items, sentSequence): QueueItem[] => items.filter((item) => item.sequence > sentSequence),
+  // The default cache would keep one array for each item that a replay sends.
+  { memoize: lruMemoize },
 );
 
 export function selectPendingCount(state: RootState): number {
