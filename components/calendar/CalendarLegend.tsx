@@ -23,7 +23,9 @@ export function CalendarLegend({ projectUnits, markers }: CalendarLegendProps) {
         <Row key={project.id} accessible>
           <View style={[styles.swatch, { backgroundColor: color }]} />
           <Column fill>
-            <AppText variant="caption">{project.name}</AppText>
+            <AppText variant="caption" numberOfLines={2}>
+              {project.name}
+            </AppText>
           </Column>
           <AppText variant="label" tabular>
             {t('journal:unitCount', { units: formatUnits(workUnits) })}

@@ -37,6 +37,7 @@ export function Chip({
         variant={selected ? 'bodyBold' : 'body'}
         tone={selected ? 'inverse' : 'default'}
         tabular
+        numberOfLines={2}
       >
         {label}
       </AppText>

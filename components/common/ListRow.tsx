@@ -12,6 +12,8 @@ import { sizes, type Tone } from '@/constants/theme';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates a longer subtitle. */
+  maxSubtitleLines?: number;
   icon?: IconName;
   /** The tone of the icon tile. */
   tone?: Tone;
@@ -27,6 +29,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  maxSubtitleLines,
   icon,
   tone,
   leading,
@@ -40,7 +43,7 @@ export function ListRow({
       <Column gap="xxs" fill>
         <AppText variant="bodyBold">{title}</AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" numberOfLines={maxSubtitleLines}>
             {subtitle}
           </AppText>
         ) : null}

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
   },
   selectedTab: { backgroundColor: colors.surface, ...shadows.card },

@@ -55,9 +55,12 @@ export function TabBar({ state, emitter, navigateToTab, insets, onCenterPress }:
     );
   }
 
+  const bottomGap = insets.bottom + spacing.sm;
+
   return (
-    <View style={[styles.container, { bottom: insets.bottom + spacing.sm }]}>
-      <View style={styles.background} />
+    <View style={[styles.container, { paddingBottom: bottomGap }]}>
+      <View style={[styles.backdrop, { height: bottomGap + sizes.tabBar / 2 }]} />
+      <View style={[styles.background, { bottom: bottomGap }]} />
       <View role="tablist" style={styles.tabGroup}>
         {LEFT_TABS.map(renderTab)}
       </View>
@@ -93,18 +96,20 @@ const styles = StyleSheet.create({
   // Contains the raised button, because Android ignores touches outside a parent's bounds.
   container: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    paddingHorizontal: spacing.xs,
-    pointerEvents: 'box-none',
-  },
-  background: {
-    position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  // Hides the strip of scrolled content between the bar and the bottom edge.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
+  background: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
     height: sizes.tabBar,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,

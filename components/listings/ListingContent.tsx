@@ -24,7 +24,7 @@ export function ListingContent({ listing }: { listing: Listing }) {
           <AppText variant="label" tone="secondary">
             {t('dailyPay')}
           </AppText>
-          <AppText variant="title" tone="primary" tabular>
+          <AppText variant="title" tone="primary" tabular numberOfLines={1} adjustsFontSizeToFit>
             {formatPayRange(listing, language)}
           </AppText>
         </Column>

@@ -42,6 +42,7 @@ export function OutstandingMonthsSection() {
             key={`${project.id}:${period}`}
             title={formatPeriod(period)}
             subtitle={project.name}
+            maxSubtitleLines={2}
             value={formatMoney(outstandingKrw)}
             onPress={() => openSettlement(project.id, period)}
           />

@@ -43,7 +43,9 @@ export function FeedPhotoCard({ photo, project, onOpen, onEdit, onDelete }: Feed
       <Row gap="md">
         <Avatar name={photo.uploaderName ?? ''} />
         <Column gap="none" fill accessible>
-          <AppText variant="bodyBold">{photo.uploaderName ?? t('feed.deletedUploader')}</AppText>
+          <AppText variant="bodyBold" numberOfLines={2}>
+            {photo.uploaderName ?? t('feed.deletedUploader')}
+          </AppText>
           <AppText variant="caption" tone="secondary" tabular>
             {formatDateTime(photo.takenAt)}
           </AppText>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
+import type { ButtonAction } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { List } from '@/components/common/List';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -30,6 +31,14 @@ export function PhotoFeed({ project, issuesOnly, filter }: PhotoFeedProps) {
   const [viewedId, setViewedId] = useState<string | null>(null);
   const [photoToEdit, setPhotoToEdit] = useState<FeedPhoto | null>(null);
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
+
+  // The main action of an empty feed is the camera button in the list's header.
+  const refreshAction: ButtonAction = {
+    label: t('feed.refresh'),
+    icon: 'refresh',
+    loading: refresh.isRefreshing,
+    onPress: refresh.onRefresh,
+  };
 
   function viewPhoto(id: string | null): void {
     setViewedId(id);
@@ -89,12 +98,14 @@ export function PhotoFeed({ project, issuesOnly, filter }: PhotoFeedProps) {
               tone="success"
               title={t('feed.noIssuesTitle')}
               message={t('feed.noIssuesMessage')}
+              secondaryAction={refreshAction}
             />
           ) : (
             <EmptyState
               icon="images-outline"
               title={t('feed.emptyTitle')}
               message={t('feed.emptyMessage')}
+              secondaryAction={refreshAction}
             />
           )
         }

@@ -19,7 +19,6 @@ export function TbmPdfButton({ report, project }: { report: TbmReport; project: 
     <IconButton
       label={t('sharePdf')}
       icon="share-outline"
-      variant="tinted"
       disabled={isSharing}
       onPress={sharePdf}
     />

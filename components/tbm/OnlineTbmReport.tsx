@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -15,8 +17,20 @@ export function OnlineTbmReport({ id }: { id: string }) {
   const { currentData: report, error, isFetching, refetch } = useTbmReportQuery(id);
   const project = useAppSelector((state) => report && selectProject(state, report.projectId));
 
-  if (report && project && !isPermanentError(error))
-    return <TbmReportView report={report} project={project} />;
+  if (isPermanentError(error)) {
+    return (
+      <Screen title={t('title')}>
+        <EmptyState
+          icon="document-outline"
+          tone="neutral"
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }}
+        />
+      </Screen>
+    );
+  }
+  if (report && project) return <TbmReportView report={report} project={project} />;
   return (
     <Screen title={t('title')}>
       {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}

@@ -63,12 +63,12 @@ export function TbmReportView({ report, project }: { report: TbmReport; project:
         <Card>
           <ConfirmationProgress attendees={report.attendees} />
           {report.attendees.map((attendee, index) => (
-            <Row key={attendee.userId ?? index} justify="space-between" wrap>
-              <Row gap="md" style={styles.attendee}>
-                <Avatar name={attendee.name} />
+            <Row key={attendee.userId ?? index} gap="md">
+              <Avatar name={attendee.name} />
+              <Row justify="space-between" gap="xs" wrap style={styles.attendee}>
                 <AppText>{attendee.userId === null ? t('deletedAccount') : attendee.name}</AppText>
+                <ConfirmationChip confirmedAt={attendee.confirmedAt} reportDate={report.date} />
               </Row>
-              <ConfirmationChip confirmedAt={attendee.confirmedAt} reportDate={report.date} />
             </Row>
           ))}
         </Card>
@@ -77,4 +77,4 @@ export function TbmReportView({ report, project }: { report: TbmReport; project:
   );
 }
 
-const styles = StyleSheet.create({ attendee: { flexShrink: 1 } });
+const styles = StyleSheet.create({ attendee: { flex: 1 } });

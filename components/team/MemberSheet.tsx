@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
@@ -53,9 +54,11 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
 
   return (
     <Sheet title={name} onClose={onClose} footer={footer}>
-      <AppText tone="secondary">
-        {t('joinedOn', { date: formatFullDate(getWorkDate(member.joinedAt)) })}
-      </AppText>
+      <ListRow
+        leading={<Avatar name={name} tone="neutral" />}
+        title={member.trade || t('roles.member')}
+        subtitle={t('joinedOn', { date: formatFullDate(getWorkDate(member.joinedAt)) })}
+      />
       {selectedAction && (
         <ConfirmSheet
           destructive={selectedAction === 'remove'}

@@ -47,7 +47,7 @@ const ko: typeof en = {
   visible: {
     title: '건설사가 볼 수 있어요',
     members: '팀원의 이름, 직종, 역할, 일부를 가린 연락처',
-    attendance: '연동한 날부터의 출퇴근 시각, 공수, 현장 안에서 출근했는지 여부',
+    attendance: '연동한 날부터 출퇴근 시간과 공수, 현장 안에서 출근했는지',
     tbmReports: '제출한 TBM 일지',
   },
   hidden: {

@@ -75,7 +75,7 @@ const ko: typeof en = {
     screenTitle: '서류',
     title: '볼 수 없는 서류예요',
     message: '건설사가 서류를 회수했을 수 있어요.',
-    action: '홈으로',
+    action: '홈으로 가기',
   },
   readReceipt: '서류 읽음 표시',
 };

@@ -44,6 +44,7 @@ const en = {
     emptyMessage: "Show your team today's progress or a problem on site.",
     noIssuesTitle: 'No issues reported',
     noIssuesMessage: 'If you see a hazard or a defect, post a photo of it.',
+    refresh: 'Check again',
     outdated: "Couldn't load the team's photos.",
     edit: 'Edit caption',
   },
@@ -117,6 +118,7 @@ const ko: typeof en = {
     emptyMessage: '오늘 한 작업이나 현장의 문제를 사진으로 알려 주세요.',
     noIssuesTitle: '올라온 문제가 없어요',
     noIssuesMessage: '위험한 곳이나 하자를 보면 사진으로 알려 주세요.',
+    refresh: '다시 확인',
     outdated: '팀 사진을 불러오지 못했어요.',
     edit: '설명 수정',
   },
@@ -140,7 +142,7 @@ const ko: typeof en = {
     title: '보내지 못한 사진',
     feedPhoto: '팀 사진',
     journalPhoto: '{{date}} 작업일지',
-    emptyTitle: '전송에 실패한 사진이 없어요',
+    emptyTitle: '보내지 못한 사진이 없어요',
   },
 };
 

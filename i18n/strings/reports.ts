@@ -37,7 +37,7 @@ const en = {
   },
   timesheet: {
     title: 'Timesheet',
-    hint: "Each member's units, day by day",
+    hint: "Each member's daily units",
     refresh: 'Refresh',
     stale: "Couldn't refresh. These units may be out of date.",
     leader: 'Leader',

@@ -23,6 +23,11 @@ const en = {
     memberMessage: 'Reports appear here when the leader writes them.',
     refresh: 'Check again',
   },
+  notFound: {
+    title: "This report isn't available",
+    message: 'The leader may have deleted the draft, or you may have left the team.',
+    action: 'Go to Home',
+  },
   confirmation: {
     action: 'Confirm attendance',
     needed: 'To confirm',
@@ -140,6 +145,11 @@ const ko: typeof en = {
     leaderMessage: '작업 전에 오늘의 위험요인과 참석자를 남겨 두세요.',
     memberMessage: '팀장이 일지를 쓰면 여기에 보여요.',
     refresh: '다시 확인',
+  },
+  notFound: {
+    title: '볼 수 없는 일지예요',
+    message: '팀장이 삭제했거나, 내가 나온 팀의 일지일 수 있어요.',
+    action: '홈으로 가기',
   },
   confirmation: {
     action: '참석 확인',

@@ -166,18 +166,18 @@ const ko: typeof en = {
   },
   transfer: {
     action: '팀장 넘기기',
-    title: '{{name}} 님에게 팀장을 넘길까요?',
+    title: '{{name}}님에게 팀장을 넘길까요?',
     message: '나는 팀원이 돼요. 되돌리려면 새 팀장이 다시 넘겨줘야 해요.',
     confirm: '넘기기',
-    done: '이제 {{name}} 님이 팀장이에요',
+    done: '이제 {{name}}님이 팀장이에요',
   },
   remove: {
     action: '팀에서 내보내기',
-    title: '{{name}} 님을 내보낼까요?',
+    title: '{{name}}님을 내보낼까요?',
     message:
       '맡고 있던 작업은 담당자가 없어져요. 본인의 작업일지는 남고, 다시 참여하려면 새 초대 코드가 필요해요.',
     confirm: '내보내기',
-    done: '{{name}} 님을 내보냈어요',
+    done: '{{name}}님을 내보냈어요',
   },
   leave: {
     action: '팀 나가기',

@@ -21,7 +21,8 @@ const NAME_GROUPS = [
   { names: [DEMO_COMPANY.name], padding: '산업개발 주식회사 수도권 동부 주택사업본부', length: 27 },
 ];
 
-function replaceWithLongValue(key: string, value: unknown): unknown {
+function replaceWithLongValue(this: { workUnits?: number }, key: string, value: unknown): unknown {
+  if (key === 'payKrw' && this.workUnits !== undefined) return this.workUnits * MAX_AMOUNT_KRW;
   if (typeof value === 'number' && WAGE_KEYS.includes(key)) return MAX_AMOUNT_KRW;
   if (typeof value !== 'string') return value;
   const group = NAME_GROUPS.find(({ names }) => names.includes(value));
