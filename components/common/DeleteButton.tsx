@@ -1,34 +1,23 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-import { ConfirmSheet, type Confirmation } from '@/components/common/ConfirmSheet';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
+import type { Confirmation } from '@/components/common/ConfirmSheet';
 
 interface DeleteButtonProps extends Pick<Confirmation, 'title' | 'message'> {
   label: string;
   onConfirm: () => Promise<unknown>;
 }
 
-/** Asks `title` in a sheet before it calls `onConfirm`. */
-export function DeleteButton({ label, ...sheetProps }: DeleteButtonProps) {
+export function DeleteButton({ label, title, message, onConfirm }: DeleteButtonProps) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <>
-      <Button
-        label={label}
-        icon="trash-outline"
-        variant="dangerTinted"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        {...sheetProps}
-        visible={isConfirming}
-        confirmLabel={t('delete')}
-        destructive
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      label={label}
+      icon="trash-outline"
+      variant="dangerTinted"
+      confirmation={{ title, message, confirmLabel: t('delete'), destructive: true }}
+      onConfirm={onConfirm}
+    />
   );
 }

@@ -1,11 +1,9 @@
 import type { CompanyDocument } from '@harupum/domain/document';
 import { getWorkDate } from '@harupum/domain/time';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { acknowledgeDocument } from '@/store/documents/documentThunks';
@@ -20,7 +18,6 @@ export function ContractAcknowledgement({ contract, isRendered }: ContractAcknow
   const { t } = useTranslation('documents');
   const { formatFullDate, formatTime } = useFormat();
   const dispatch = useAppDispatch();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   if (contract.acknowledgedAt !== null) {
     return (
@@ -36,21 +33,16 @@ export function ContractAcknowledgement({ contract, isRendered }: ContractAcknow
   }
 
   return (
-    <>
-      <Button
-        icon="checkmark"
-        label={t('acknowledgement.action')}
-        disabled={!isRendered}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <ConfirmSheet
-        visible={isSheetVisible}
-        title={t('acknowledgement.title')}
-        message={t('acknowledgement.message')}
-        confirmLabel={t('acknowledgement.confirm')}
-        onConfirm={() => dispatch(acknowledgeDocument(contract.id))}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
+    <ConfirmButton
+      icon="checkmark"
+      label={t('acknowledgement.action')}
+      disabled={!isRendered}
+      confirmation={{
+        title: t('acknowledgement.title'),
+        message: t('acknowledgement.message'),
+        confirmLabel: t('acknowledgement.confirm'),
+      }}
+      onConfirm={() => dispatch(acknowledgeDocument(contract.id))}
+    />
   );
 }

@@ -7,7 +7,7 @@ import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { Column } from '@/components/common/Column';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { Row } from '@/components/common/Row';
 import { InviteSheet } from '@/components/team/InviteSheet';
 import { useAction } from '@/hooks/useAction';
@@ -25,7 +25,6 @@ export function InviteControls({ project, variant }: InviteControlsProps) {
   const dispatch = useAppDispatch();
   const { data: validInvites = [] } = useGetInvitesQuery(project.id);
   const [invite, setInvite] = useState<Invite | null>(null);
-  const [isRevoking, setIsRevoking] = useState(false);
   const [openNewInvite, isCreating] = useAction(async () =>
     setInvite(await dispatch(createInvite(project.id))),
   );
@@ -49,27 +48,24 @@ export function InviteControls({ project, variant }: InviteControlsProps) {
           <AppText variant="caption" tone="secondary">
             {t('invite.validCount', { count: validInvites.length })}
           </AppText>
-          <Button
+          <ConfirmButton
             variant="plain"
             compact
             label={t('revokeAll.action')}
             disabled={isCreating}
-            onPress={() => setIsRevoking(true)}
+            confirmation={{
+              title: t('revokeAll.title'),
+              message: t('revokeAll.message'),
+              confirmLabel: t('revokeAll.confirm'),
+              destructive: true,
+            }}
+            onConfirm={revokeAllInvites}
           />
         </Row>
       )}
       {invite && (
         <InviteSheet invite={invite} projectName={project.name} onClose={() => setInvite(null)} />
       )}
-      <ConfirmSheet
-        visible={isRevoking}
-        destructive
-        title={t('revokeAll.title')}
-        message={t('revokeAll.message')}
-        confirmLabel={t('revokeAll.confirm')}
-        onConfirm={revokeAllInvites}
-        onClose={() => setIsRevoking(false)}
-      />
     </Column>
   );
 }

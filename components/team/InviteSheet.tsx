@@ -1,6 +1,5 @@
 import { formatInviteCode, type Invite } from '@harupum/domain/invite';
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -9,7 +8,7 @@ import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Column } from '@/components/common/Column';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { colors, spacing } from '@/constants/theme';
@@ -32,7 +31,6 @@ export function InviteSheet({ invite, projectName, onClose }: InviteSheetProps) 
   const dispatch = useAppDispatch();
   const { sharing } = useDeviceServices();
   const { formatDateTime } = useFormat();
-  const [isRevoking, setIsRevoking] = useState(false);
   const code = formatInviteCode(invite.code);
 
   const [shareLink] = useAction(() =>
@@ -78,24 +76,21 @@ export function InviteSheet({ invite, projectName, onClose }: InviteSheetProps) 
           onPress={copyCode}
           style={styles.action}
         />
-        <Button
+        <ConfirmButton
           variant="dangerTinted"
           compact
           icon="ban-outline"
           label={t('revoke.action')}
-          onPress={() => setIsRevoking(true)}
+          confirmation={{
+            title: t('revoke.title'),
+            message: t('revoke.message'),
+            confirmLabel: t('revoke.confirm'),
+            destructive: true,
+          }}
+          onConfirm={revokeCode}
           style={styles.action}
         />
       </Row>
-      <ConfirmSheet
-        visible={isRevoking}
-        destructive
-        title={t('revoke.title')}
-        message={t('revoke.message')}
-        confirmLabel={t('revoke.confirm')}
-        onConfirm={revokeCode}
-        onClose={() => setIsRevoking(false)}
-      />
     </Sheet>
   );
 }

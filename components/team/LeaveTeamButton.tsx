@@ -1,18 +1,15 @@
 import type { Membership } from '@harupum/domain/membership';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { endMembership } from '@/store/team/teamThunks';
 
 export function LeaveTeamButton({ membership }: { membership: Membership }) {
   const { t } = useTranslation('team');
   const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function leaveTeam(): Promise<void> {
     await dispatch(endMembership(membership));
@@ -21,22 +18,17 @@ export function LeaveTeamButton({ membership }: { membership: Membership }) {
   }
 
   return (
-    <>
-      <Button
-        variant="dangerTinted"
-        icon="exit-outline"
-        label={t('leave.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        visible={isConfirming}
-        destructive
-        title={t('leave.title')}
-        message={t('leave.message')}
-        confirmLabel={t('leave.confirm')}
-        onConfirm={leaveTeam}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      variant="dangerTinted"
+      icon="exit-outline"
+      label={t('leave.action')}
+      confirmation={{
+        title: t('leave.title'),
+        message: t('leave.message'),
+        confirmLabel: t('leave.confirm'),
+        destructive: true,
+      }}
+      onConfirm={leaveTeam}
+    />
   );
 }
