@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { List } from '@/components/common/List';
+import { OutdatedBanner } from '@/components/common/OutdatedBanner';
 import { ListingCard } from '@/components/listings/ListingCard';
-import { OutdatedBanner } from '@/components/listings/OutdatedBanner';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useGetOwnApplicationsQuery } from '@/store/listings/applicationApi';

@@ -12,7 +12,7 @@ import { selectSyncFailureCount } from '@/store/sync/syncSelectors';
 
 /** Syncs first, because a notification can open a document that the phone has not pulled yet. */
 export function DocumentNotFound() {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'common']);
   const dispatch = useAppDispatch();
   const failureCount = useAppSelector(selectSyncFailureCount);
   const [isSyncing, setIsSyncing] = useState(true);
@@ -36,7 +36,7 @@ export function DocumentNotFound() {
       tone="neutral"
       title={t('notFound.title')}
       message={t('notFound.message')}
-      action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }}
+      action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
     />
   );
 }

@@ -15,7 +15,7 @@ import { selectProjectDocuments } from '@/store/documents/documentSelectors';
 export function DocumentsTab({ project }: { project: Project }) {
   const { t } = useTranslation('documents');
   const refresh = useSyncRefresh();
-  const refreshAction = useRefreshAction(t('empty.action'));
+  const refreshAction = useRefreshAction();
   const documents = useAppSelector((state) => selectProjectDocuments(state, project.id));
 
   return (

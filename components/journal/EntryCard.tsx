@@ -12,6 +12,7 @@ import { Card } from '@/components/common/Card';
 import { Column } from '@/components/common/Column';
 import { Row } from '@/components/common/Row';
 import { StatusChip } from '@/components/common/StatusChip';
+import { PendingChip } from '@/components/sync/PendingChip';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { selectDayRecords, selectIsDayPending } from '@/store/journal/journalSelectors';
@@ -78,7 +79,7 @@ export function EntryCard({ entry, project, onPress, style }: EntryCardProps) {
                 label={t('calendar:photoCount', { count: photoCount })}
               />
             )}
-            {isPending && <StatusChip icon="cloud-upload-outline" label={t('pending')} />}
+            {isPending && <PendingChip />}
           </Row>
         </Column>
         <AppText variant="label" tone={isDayOff ? 'secondary' : 'primary'} tabular>

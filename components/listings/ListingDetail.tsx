@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
+import { OutdatedBanner } from '@/components/common/OutdatedBanner';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { ListingContent } from '@/components/listings/ListingContent';
 import { ListingFooter } from '@/components/listings/ListingFooter';
-import { OutdatedBanner } from '@/components/listings/OutdatedBanner';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage } from '@/hooks/useLanguage';

@@ -4,11 +4,11 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { List } from '@/components/common/List';
+import { OutdatedBanner } from '@/components/common/OutdatedBanner';
 import { Skeleton } from '@/components/common/Skeleton';
 import { ListingCard } from '@/components/listings/ListingCard';
 import { ListingFilters } from '@/components/listings/ListingFilters';
 import { NoListingsState } from '@/components/listings/NoListingsState';
-import { OutdatedBanner } from '@/components/listings/OutdatedBanner';
 import { useAction } from '@/hooks/useAction';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSearchListingsInfiniteQuery } from '@/store/listings/listingApi';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { StatusChip } from '@/components/common/StatusChip';
+import { PendingChip } from '@/components/sync/PendingChip';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { selectIsPaymentPending } from '@/store/pay/paySelectors';
@@ -24,7 +24,7 @@ export function PaymentCard({ payment, onPress }: { payment: Payment; onPress: (
         subtitle={compact([formatDate(payment.paidDate), payment.memo]).join(' · ')}
         trailing={<Icon name="chevron-forward" />}
       />
-      {isPending && <StatusChip icon="cloud-upload" label={t('payments.pending')} />}
+      {isPending && <PendingChip />}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import type { PhotoUpload } from '@/store/photos/uploadsSlice';
 
 export function FailedPhotoList({ uploads }: { uploads: PhotoUpload[] }) {
-  const { t } = useTranslation(['photos', 'sync']);
+  const { t } = useTranslation(['photos', 'common']);
   const [viewedId, setViewedId] = useState<string | null>(null);
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
 
@@ -31,7 +31,7 @@ export function FailedPhotoList({ uploads }: { uploads: PhotoUpload[] }) {
             icon="cloud-done-outline"
             tone="success"
             title={t('failed.emptyTitle')}
-            action={{ label: t('sync:list.emptyAction'), onPress: () => router.dismissTo('/') }}
+            action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
           />
         }
       />

@@ -3,10 +3,10 @@ import { isActiveProject, type Project } from '@harupum/domain/project';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/common/Banner';
 import type { ButtonAction } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { List } from '@/components/common/List';
+import { OutdatedBanner } from '@/components/common/OutdatedBanner';
 import { Skeleton } from '@/components/common/Skeleton';
 import { DeletePhotoSheet } from '@/components/photos/DeletePhotoSheet';
 import { FeedPhotoCard } from '@/components/photos/FeedPhotoCard';
@@ -34,7 +34,7 @@ export function PhotoFeed({ project, issuesOnly, filter }: PhotoFeedProps) {
 
   // The main action of an empty feed is the camera button in the list's header.
   const refreshAction: ButtonAction = {
-    label: t('feed.refresh'),
+    label: t('common:checkAgain'),
     icon: 'refresh',
     loading: refresh.isRefreshing,
     onPress: refresh.onRefresh,
@@ -53,14 +53,8 @@ export function PhotoFeed({ project, issuesOnly, filter }: PhotoFeedProps) {
   function renderFooter(): ReactNode {
     if (photos.length === 0) return null;
     if (isLoading) return <Skeleton />;
-    const retryAction = { label: t('common:retry'), onPress: refresh.onRefresh };
     return error ? (
-      <Banner
-        tone="neutral"
-        icon="cloud-offline"
-        message={t('feed.outdated')}
-        action={retryAction}
-      />
+      <OutdatedBanner message={t('feed.outdated')} onRetry={refresh.onRefresh} />
     ) : null;
   }
 

@@ -13,7 +13,7 @@ import type { FailedItem } from '@/store/sync/queueSlice';
 import { discardFailedItem } from '@/store/sync/queueThunks';
 
 export function FailedItemList({ items }: { items: FailedItem[] }) {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'common']);
   const dispatch = useAppDispatch();
   const refresh = useSyncRefresh();
   // Held here because the list recycles cards, and their state with them.
@@ -40,7 +40,7 @@ export function FailedItemList({ items }: { items: FailedItem[] }) {
             icon="cloud-done-outline"
             tone="success"
             title={t('list.emptyTitle')}
-            action={{ label: t('list.emptyAction'), onPress: () => router.dismissTo('/') }}
+            action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
           />
         }
       />

@@ -14,7 +14,7 @@ import { selectProjectTasks } from '@/store/tasks/taskSelectors';
 export function CompanyTasksTab({ project }: { project: Project }) {
   const { t } = useTranslation('tasks');
   const today = useToday();
-  const refreshAction = useRefreshAction(t('empty.refresh'));
+  const refreshAction = useRefreshAction();
   const projectTasks = useAppSelector((state) => selectProjectTasks(state, project.id));
   const companyTasks = projectTasks.filter(({ source }) => source === 'company');
   const groups = TASK_TIMEFRAMES.map((timeframe) => ({

@@ -7,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { Row } from '@/components/common/Row';
 import { StatusChip } from '@/components/common/StatusChip';
+import { PendingChip } from '@/components/sync/PendingChip';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
@@ -54,7 +55,7 @@ export function TaskCheckbox({ task, today, caption, readOnly }: TaskCheckboxPro
             {details}
           </AppText>
         )}
-        {isPending && <StatusChip icon="cloud-upload-outline" label={t('pending')} />}
+        {isPending && <PendingChip />}
       </Row>
     </CheckboxRow>
   );

@@ -16,10 +16,10 @@ import { Button, type ButtonAction } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { EmptyState } from '@/components/common/EmptyState';
 import { InactiveProjectBanner } from '@/components/projects/InactiveProjectBanner';
+import { useRefreshAction } from '@/components/sync/useRefreshAction';
 import { filterByTimeframe } from '@/components/tasks/filterByTimeframe';
 import { TaskFormSheet } from '@/components/tasks/TaskFormSheet';
 import { flattenTaskGroups, TaskList } from '@/components/tasks/TaskList';
-import { useRefreshAction } from '@/components/sync/useRefreshAction';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useNow';
 import { selectProjectTasks } from '@/store/tasks/taskSelectors';
@@ -27,7 +27,7 @@ import { selectProjectTasks } from '@/store/tasks/taskSelectors';
 export function TasksTab({ project }: { project: Project }) {
   const { t } = useTranslation('tasks');
   const today = useToday();
-  const refreshAction = useRefreshAction(t('empty.refresh'));
+  const refreshAction = useRefreshAction();
   // A push message names its task, which may be due on a later day.
   const { taskId } = useLocalSearchParams<{ taskId?: string }>();
   const [selectedTimeframe, setSelectedTimeframe] = useState<TaskTimeframe>('today');

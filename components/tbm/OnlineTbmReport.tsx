@@ -13,7 +13,7 @@ import { useTbmReportQuery } from '@/store/teamHistoryApi';
 
 /** A report that the phone does not hold: an old one, or one that a push message announced. */
 export function OnlineTbmReport({ id }: { id: string }) {
-  const { t } = useTranslation('tbm');
+  const { t } = useTranslation(['tbm', 'common']);
   const { currentData: report, error, isFetching, refetch } = useTbmReportQuery(id);
   const project = useAppSelector((state) => report && selectProject(state, report.projectId));
 
@@ -25,7 +25,7 @@ export function OnlineTbmReport({ id }: { id: string }) {
           tone="neutral"
           title={t('notFound.title')}
           message={t('notFound.message')}
-          action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }}
+          action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
         />
       </Screen>
     );

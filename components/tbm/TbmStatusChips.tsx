@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/common/Row';
 import { StatusChip } from '@/components/common/StatusChip';
+import { PendingChip } from '@/components/sync/PendingChip';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsTbmReportPending } from '@/store/tbm/tbmSelectors';
 
@@ -17,7 +18,7 @@ export function TbmStatusChips({ report }: { report: TbmReport }) {
       ) : (
         <StatusChip icon="lock-closed" tone="success" label={t('statuses.submitted')} />
       )}
-      {isPending && <StatusChip icon="cloud-upload-outline" label={t('pending')} />}
+      {isPending && <PendingChip />}
     </Row>
   );
 }

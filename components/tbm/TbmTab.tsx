@@ -22,7 +22,7 @@ export function TbmTab({ project }: { project: Project }) {
   const { t } = useTranslation('tbm');
   const { createId } = useDeviceServices();
   const refresh = useSyncRefresh();
-  const refreshAction = useRefreshAction(t('empty.refresh'));
+  const refreshAction = useRefreshAction();
   const recentReports = useAppSelector((state) => selectProjectTbmReports(state, project.id));
   const [isHistoryRequested, setIsHistoryRequested] = useState(false);
   const history = useTbmHistoryInfiniteQuery(project.id, { skip: !isHistoryRequested });

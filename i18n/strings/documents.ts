@@ -7,7 +7,6 @@ const en = {
   empty: {
     title: 'No documents yet',
     message: 'Contracts and payslips that the company sends you appear here.',
-    action: 'Check again',
   },
   home: { title: 'New documents', remaining: '{{remainingCount}} more after these' },
   viewer: {
@@ -34,7 +33,6 @@ const en = {
     screenTitle: 'Document',
     title: "This document isn't available",
     message: 'The company may have withdrawn it.',
-    action: 'Go to Home',
   },
   readReceipt: 'Mark document as read',
 };
@@ -48,7 +46,6 @@ const ko: typeof en = {
   empty: {
     title: '아직 받은 서류가 없어요',
     message: '건설사가 보낸 근로계약서와 임금명세서가 여기에 모여요.',
-    action: '다시 확인',
   },
   home: { title: '새 서류', remaining: '이 밖에 {{remainingCount}}건이 더 있어요' },
   viewer: {
@@ -75,7 +72,6 @@ const ko: typeof en = {
     screenTitle: '서류',
     title: '볼 수 없는 서류예요',
     message: '건설사가 서류를 회수했을 수 있어요.',
-    action: '홈으로 가기',
   },
   readReceipt: '서류 읽음 표시',
 };

@@ -7,7 +7,6 @@ const en = {
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   logDay: 'Log a day',
-  pending: 'Pending',
   timeRange: '{{startTime}} – {{endTime}}',
   overnightTimeRange: '{{startTime}} – {{endTime}} next day',
   empty: {
@@ -63,7 +62,6 @@ const ko: typeof en = {
   dayCount_one: '{{count}}일',
   dayCount_other: '{{count}}일',
   logDay: '공수 기록',
-  pending: '전송 대기',
   timeRange: '{{startTime}} ~ {{endTime}}',
   overnightTimeRange: '{{startTime}} ~ 다음 날 {{endTime}}',
   empty: {

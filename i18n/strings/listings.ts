@@ -8,7 +8,6 @@ const en = {
   teamName: "{{name}}'s team",
   closed: 'Closed',
   ownTeam: 'Your team',
-  outdated: "Couldn't load the latest. Check your connection.",
   search: {
     label: 'Search by trade',
     placeholder: 'Search by trade, such as rebar',
@@ -116,7 +115,6 @@ const ko: typeof en = {
   teamName: '{{name}} 팀',
   closed: '모집 마감',
   ownTeam: '내 팀',
-  outdated: '최신 내용을 불러오지 못했어요. 연결을 확인해 주세요.',
   search: {
     label: '직종 검색',
     placeholder: '직종 검색 (예: 목수, 철근)',

@@ -14,7 +14,6 @@ const en = {
     title: 'Failed items',
     explanation: "These changes aren't in your records. Fix the cause and retry, or discard them.",
     emptyTitle: 'No failed items',
-    emptyAction: 'Go to Home',
     savedAt: 'Saved {{dateTime}}',
     retry: 'Retry',
     retrying: 'Sending it again',
@@ -60,7 +59,6 @@ const ko: typeof en = {
     explanation:
       '아래 내용은 기록에 반영되지 않았어요. 원인을 해결한 뒤 다시 보내거나 지워 주세요.',
     emptyTitle: '보내지 못한 기록이 없어요',
-    emptyAction: '홈으로 가기',
     savedAt: '{{dateTime}} 저장',
     retry: '다시 보내기',
     retrying: '다시 보낼게요',

@@ -11,7 +11,6 @@ const en = {
   progress: '{{doneCount}} of {{taskCount}} done',
   done: 'Done',
   overdue: 'Overdue',
-  pending: 'Pending',
   company: 'Company',
   due: 'Due {{date}}',
   anyone: 'Anyone',
@@ -27,7 +26,6 @@ const en = {
     memberMessage: 'Tasks appear here when the leader adds them.',
     companyTitle: 'No company tasks',
     companyMessage: 'Tasks appear here when the company assigns them.',
-    refresh: 'Check again',
   },
   form: {
     editTitle: 'Edit task',
@@ -57,7 +55,6 @@ const ko: typeof en = {
   progress: '{{taskCount}}개 중 {{doneCount}}개 완료',
   done: '완료',
   overdue: '기한 지남',
-  pending: '전송 대기',
   company: '건설사',
   due: '{{date}}까지',
   anyone: '누구나',
@@ -73,7 +70,6 @@ const ko: typeof en = {
     memberMessage: '팀장이 작업을 추가하면 여기에 보여요.',
     companyTitle: '건설사 작업이 없어요',
     companyMessage: '건설사가 작업을 배정하면 여기에 보여요.',
-    refresh: '다시 확인',
   },
   form: {
     editTitle: '작업 수정',

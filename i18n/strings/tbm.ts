@@ -8,7 +8,6 @@ const en = {
   measures: 'Safety measures',
   attendees: 'Attendees',
   statuses: { draft: 'Draft', submitted: 'Submitted' },
-  pending: 'Pending',
   blank: 'Nothing entered',
   deletedAccount: 'Deleted account',
   hazardCount_one: '{{count}} hazard',
@@ -21,12 +20,10 @@ const en = {
     title: 'No recent TBM reports',
     leaderMessage: "Record the day's hazards and who heard them before work starts.",
     memberMessage: 'Reports appear here when the leader writes them.',
-    refresh: 'Check again',
   },
   notFound: {
     title: "This report isn't available",
     message: 'The leader may have deleted the draft, or you may have left the team.',
-    action: 'Go to Home',
   },
   confirmation: {
     action: 'Confirm attendance',
@@ -131,7 +128,6 @@ const ko: typeof en = {
   measures: '안전대책',
   attendees: '참석자',
   statuses: { draft: '작성 중', submitted: '제출 완료' },
-  pending: '전송 대기',
   blank: '적은 내용이 없어요',
   deletedAccount: '탈퇴한 회원',
   hazardCount_one: '위험요인 {{count}}개',
@@ -144,12 +140,10 @@ const ko: typeof en = {
     title: '최근 TBM 일지가 없어요',
     leaderMessage: '작업 전에 오늘의 위험요인과 참석자를 남겨 두세요.',
     memberMessage: '팀장이 일지를 쓰면 여기에 보여요.',
-    refresh: '다시 확인',
   },
   notFound: {
     title: '볼 수 없는 일지예요',
     message: '팀장이 삭제했거나, 내가 나온 팀의 일지일 수 있어요.',
-    action: '홈으로 가기',
   },
   confirmation: {
     action: '참석 확인',
