@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { toast } from 'sonner-native';
 
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 /**
  * Turns an async `action` into an event handler, and returns it with its pending state. The
@@ -10,7 +9,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 export function useAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<unknown>,
 ): [handleEvent: (...actionArguments: Arguments) => void, isPending: boolean] {
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before the render that would update `isPending`.
   const isPendingRef = useRef(false);
@@ -20,7 +19,7 @@ export function useAction<Arguments extends unknown[]>(
     isPendingRef.current = true;
     setIsPending(true);
     action(...actionArguments)
-      .catch((error: unknown) => toast.error(getErrorMessage(error)))
+      .catch(showError)
       .finally(() => {
         isPendingRef.current = false;
         setIsPending(false);

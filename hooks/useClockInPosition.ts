@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { recordClockInPosition } from '@/store/attendance/attendanceThunks';
 import { needsLocationExplanation, savePreferences } from '@/store/preferences/preferencesThunks';
 
@@ -17,13 +16,9 @@ interface ClockInPosition {
 /** Adds the position to a stored clock-in. The first time, an explanation precedes the request. */
 export function useClockInPosition(): ClockInPosition {
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [locatingIds, setLocatingIds] = useState<string[]>([]);
   const [deferredAttendanceId, setDeferredAttendanceId] = useState<string | null>(null);
-
-  function showError(error: unknown): void {
-    toast.error(getErrorMessage(error));
-  }
 
   function trackRequest(attendanceId: string, request: Promise<void>): void {
     setLocatingIds((ids) => [...ids, attendanceId]);

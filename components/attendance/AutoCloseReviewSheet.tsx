@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { z } from 'zod';
 
-import { Column } from '@/components/common/Column';
 import { FigureRow } from '@/components/common/FigureRow';
+import { FieldPair } from '@/components/common/form/FieldPair';
 import { FormSheet } from '@/components/common/form/FormSheet';
 import { TimeField } from '@/components/common/form/TimeField';
 import { ListRow } from '@/components/common/ListRow';
-import { Row } from '@/components/common/Row';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -70,18 +69,14 @@ export function AutoCloseReviewSheet({ attendance, onClose }: AutoCloseReviewShe
         title={formatDate(date)}
         subtitle={project?.name}
       />
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <TimeField name="startTime" label={t('review.clockInTime')} />
-        </Column>
-        <Column fill>
-          <TimeField
-            name="endTime"
-            label={t('review.clockOutTime')}
-            hint={isOvernight(startTime, endTime) ? t('review.nextDay') : undefined}
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <TimeField name="startTime" label={t('review.clockInTime')} />
+        <TimeField
+          name="endTime"
+          label={t('review.clockOutTime')}
+          hint={isOvernight(startTime, endTime) ? t('review.nextDay') : undefined}
+        />
+      </FieldPair>
       {editedEntry && (
         <FigureRow
           figures={[

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
-import { Column } from '@/components/common/Column';
 import { FigureRow } from '@/components/common/FigureRow';
+import { FieldFrame } from '@/components/common/form/FieldFrame';
 import { PeriodSwitcher } from '@/components/common/PeriodSwitcher';
 import { Sheet } from '@/components/common/Sheet';
 import { useAction } from '@/hooks/useAction';
@@ -70,20 +70,15 @@ export function ExportSheet({ initialKind = 'entries', initialPeriod, onClose }:
         />
       }
     >
-      <Column gap="sm">
-        <AppText variant="label">{t('export.kind')}</AppText>
+      <FieldFrame label={t('export.kind')} hint={t(`export.hints.${kind}`)}>
         <ChipGroup
           label={t('export.kind')}
           options={CSV_KINDS.map((value) => ({ value, label: t(`export.kinds.${value}`) }))}
           value={kind}
           onChange={setKind}
         />
-        <AppText variant="caption" tone="secondary">
-          {t(`export.hints.${kind}`)}
-        </AppText>
-      </Column>
-      <Column gap="sm">
-        <AppText variant="label">{t('range')}</AppText>
+      </FieldFrame>
+      <FieldFrame label={t('range')}>
         <ChipGroup
           label={t('range')}
           options={RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }))}
@@ -104,7 +99,7 @@ export function ExportSheet({ initialKind = 'entries', initialPeriod, onClose }:
             onChange={setYear}
           />
         )}
-      </Column>
+      </FieldFrame>
       {hasEntries ? (
         <FigureRow figures={figures} />
       ) : (

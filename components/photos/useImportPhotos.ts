@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { discardPickedPhotos, importPhoto } from '@/store/photos/photoFiles';
 
 export interface PhotoImport {
@@ -14,7 +13,7 @@ export interface PhotoImport {
 /** Imports camera or gallery results one at a time, which bounds the memory that decoding takes. */
 export function useImportPhotos(onImported: (photoId: string) => void): PhotoImport {
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [isImporting, setIsImporting] = useState(false);
   const isMountedRef = useRef(false);
 
@@ -33,8 +32,7 @@ export function useImportPhotos(onImported: (photoId: string) => void): PhotoImp
 
   async function importPhotos(uris: string[]): Promise<void> {
     setIsImporting(true);
-    for (const uri of uris)
-      await importUri(uri).catch((error: unknown) => toast.error(getErrorMessage(error)));
+    for (const uri of uris) await importUri(uri).catch(showError);
     setIsImporting(false);
   }
 

@@ -8,6 +8,7 @@ import { suggestDayWorkUnits } from '@harupum/domain/workUnits';
 import { compact, sortBy } from 'es-toolkit';
 
 import { listProjectFields, type Report, type ReportLocale } from '@/components/reports/report';
+import type { ClosedAttendance } from '@/store/attendance/attendanceSelectors';
 import { formatDate, formatMoney, formatPeriod, formatUnits } from '@/utils/format';
 
 interface StatementRecords {
@@ -19,8 +20,6 @@ interface StatementRecords {
   /** Only the closed attendances that belong to `entries` are printed. */
   attendances: Attendance[];
 }
-
-type ClosedAttendance = Attendance & { clockOutAt: string };
 
 interface StatementDay {
   entry: JournalEntry;

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -14,10 +15,10 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const failedItems = useAppSelector(selectFailedItems);
   const photoCount = useAppSelector(selectUnsentPhotoCount);
   const recordCount = pendingCount + failedItems.length;
-  const warnings = [
+  const warnings = compact([
     recordCount > 0 && t('signOut.unsentRecords', { count: recordCount }),
     photoCount > 0 && t('signOut.unsentPhotos', { count: photoCount }),
-  ].filter(Boolean);
+  ]);
   const hasUnsentItems = warnings.length > 0;
 
   return (

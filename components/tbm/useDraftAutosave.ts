@@ -2,11 +2,10 @@ import { isEqual } from 'es-toolkit';
 import type { FormikContextType } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { draftFormSchema } from '@/components/tbm/tbmFormSchema';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { saveTbmDraft, type TbmDraft } from '@/store/tbm/tbmThunks';
 
 /** Each save makes every teammate's phone refetch, so continuous typing is saved at this interval. */
@@ -25,7 +24,7 @@ export function useDraftAutosave(
   { values, initialValues }: FormikContextType<TbmDraft>,
 ): DraftAutosave {
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [savedDraft = initialValues, setSavedDraft] = useState<TbmDraft>();
   const draft = draftFormSchema.safeParse(values).data;
   const hasUnsavedChanges = draft !== undefined && !isEqual(draft, savedDraft);
@@ -37,7 +36,7 @@ export function useDraftAutosave(
   }
 
   const handleAutosave = useEffectEvent(() => {
-    saveChanges().catch((error: unknown) => toast.error(getErrorMessage(error)));
+    saveChanges().catch(showError);
   });
 
   useEffect(() => {

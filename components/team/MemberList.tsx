@@ -1,5 +1,6 @@
 import type { Membership } from '@harupum/domain/membership';
 import { isActiveProject, isProjectLeader, type Project } from '@harupum/domain/project';
+import { canEditTeamContent } from '@harupum/domain/teamContent';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,9 +32,8 @@ export function MemberList({ project }: { project: Project }) {
   const members = useAppSelector((state) => selectMembersWithAttendance(state, project.id, today));
   const [selectedMember, setSelectedMember] = useState<Membership | null>(null);
   const ownMembership = members.find((member) => member.userId === userId);
-  const isLeader = isProjectLeader(project);
-  const isActive = isActiveProject(project);
-  const canManage = isLeader && isActive;
+  const canManage = canEditTeamContent(project);
+  const canLeave = !isProjectLeader(project) && isActiveProject(project);
   const hasTeammates = members.length > 1;
 
   const header = (
@@ -63,7 +63,7 @@ export function MemberList({ project }: { project: Project }) {
           {t('leave.leaderHint')}
         </AppText>
       )}
-      {!isLeader && isActive && ownMembership && <LeaveTeamButton membership={ownMembership} />}
+      {canLeave && ownMembership && <LeaveTeamButton membership={ownMembership} />}
     </>
   );
 
