@@ -2,8 +2,8 @@ import type { Project } from '@harupum/domain/project';
 import { useTranslation } from 'react-i18next';
 
 import { ApplicantCard } from '@/components/applications/ApplicantCard';
+import { usePendingApplications } from '@/components/applications/usePendingApplications';
 import { Section } from '@/components/common/Section';
-import { usePendingApplications } from '@/hooks/usePendingApplications';
 
 /** Renders nothing unless an application waits for the user's decision. */
 export function ApplicantsSection({ project }: { project: Project }) {

@@ -2,11 +2,11 @@ import type { Project } from '@harupum/domain/project';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingApplications } from '@/components/applications/usePendingApplications';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { usePendingApplications } from '@/hooks/usePendingApplications';
 import { selectActiveProjects } from '@/store/projects/projectSelectors';
 
 function PendingApplicantsCard({ project }: { project: Project }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useClockTap, type ClockTapOptions } from '@/components/attendance/useClockTap';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
-import { useClockTap, type ClockTapOptions } from '@/hooks/useClockTap';
 
 export function ClockButton(props: ClockTapOptions) {
   const { t } = useTranslation('home');

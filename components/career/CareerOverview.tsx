@@ -5,9 +5,9 @@ import { ScrollView } from 'react-native';
 import { PayChart } from '@/components/career/PayChart';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { SummaryCard } from '@/components/common/SummaryCard';
+import { useTotalsFigures } from '@/components/journal/useTotalsFigures';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
-import { useTotalsFigures } from '@/hooks/useTotalsFigures';
 import { ALL_PERIODS, selectCareerYears } from '@/store/career/careerSelectors';
 
 interface CareerOverviewProps {

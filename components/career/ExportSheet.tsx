@@ -10,11 +10,11 @@ import { FigureRow } from '@/components/common/FigureRow';
 import { FieldFrame } from '@/components/common/form/FieldFrame';
 import { PeriodSwitcher } from '@/components/common/PeriodSwitcher';
 import { Sheet } from '@/components/common/Sheet';
+import { useTotalsFigures } from '@/components/journal/useTotalsFigures';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useToday } from '@/hooks/useNow';
-import { useTotalsFigures } from '@/hooks/useTotalsFigures';
 import { CSV_KINDS, shareCareerCsv, type CsvKind } from '@/store/career/careerCsv';
 import {
   ALL_PERIODS,

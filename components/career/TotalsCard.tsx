@@ -1,12 +1,12 @@
 import type { Totals } from '@harupum/domain/totals';
 
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FigureRow } from '@/components/common/FigureRow';
 import { Icon } from '@/components/common/Icon';
-import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Row';
+import { useTotalsFigures } from '@/components/journal/useTotalsFigures';
 import { useFormat } from '@/hooks/useFormat';
-import { useTotalsFigures } from '@/hooks/useTotalsFigures';
 
 export interface TotalsCardProps {
   title: string;

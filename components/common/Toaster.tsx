@@ -1,35 +1,12 @@
-import { isValidElement, useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
+import { isValidElement, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Toaster as SonnerToaster, type ToastProps } from 'sonner-native';
 
 import { Icon } from '@/components/common/Icon';
+import { useIsTopmostToaster } from '@/components/common/useIsTopmostToaster';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
 
 const TOAST_DURATION_MS = 4000;
-
-let mountedToasterIds: string[] = [];
-const listeners = new Set<() => void>();
-
-function setMountedToasterIds(ids: string[]): void {
-  mountedToasterIds = ids;
-  listeners.forEach((listener) => listener());
-}
-
-function addListener(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-function useIsTopmostToaster(isInModal: boolean): boolean {
-  const id = useId();
-
-  useEffect(() => {
-    setMountedToasterIds(isInModal ? [id, ...mountedToasterIds] : [...mountedToasterIds, id]);
-    return () => setMountedToasterIds(mountedToasterIds.filter((otherId) => otherId !== id));
-  }, [id, isInModal]);
-
-  return useSyncExternalStore(addListener, () => mountedToasterIds[0] === id);
-}
 
 /** sonner-native marks a toast as a live region, which only Android's screen reader supports. */
 function ToastAnnouncer({ children }: { children: ReactNode }) {

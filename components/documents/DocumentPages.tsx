@@ -6,10 +6,10 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { DocumentPasswordForm } from '@/components/documents/DocumentPasswordForm';
+import type { DocumentFile } from '@/components/documents/useDocumentFile';
 import { colors } from '@/constants/theme';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAction } from '@/hooks/useAction';
-import type { DocumentFile } from '@/hooks/useDocumentFile';
 
 /** The PDF's pages, its password form, or the progress or the failure of its download. */
 export function DocumentPages({ file }: { file: DocumentFile }) {

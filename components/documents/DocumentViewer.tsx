@@ -7,10 +7,10 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ContractAcknowledgement } from '@/components/documents/ContractAcknowledgement';
 import { DocumentPages } from '@/components/documents/DocumentPages';
+import { useDocumentFile } from '@/components/documents/useDocumentFile';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAction } from '@/hooks/useAction';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useDocumentFile } from '@/hooks/useDocumentFile';
 import { useFormat } from '@/hooks/useFormat';
 import { selectProject } from '@/store/projects/projectSelectors';
 

@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
-import { getProjectKind, PROJECT_KIND_STYLES } from '@/components/projects/ProjectTags';
+import { getProjectKind, PROJECT_KIND_STYLES } from '@/components/projects/projectKind';
 import { colors } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';

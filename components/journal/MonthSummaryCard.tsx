@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '@/components/common/SummaryCard';
+import { useTotalsFigures } from '@/components/journal/useTotalsFigures';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
-import { useTotalsFigures } from '@/hooks/useTotalsFigures';
 import { selectMonthTotals } from '@/store/journal/journalSelectors';
 
 /** Totals all projects when `projectId` is omitted. */

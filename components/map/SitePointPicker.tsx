@@ -12,8 +12,8 @@ import { Screen } from '@/components/common/Screen';
 import { LocationFailureBanner } from '@/components/map/LocationFailureBanner';
 import { createCamera, isOnMap, type Viewport } from '@/components/map/mapCamera';
 import { SiteMap } from '@/components/map/SiteMap';
+import { useSiteLocation } from '@/components/map/useSiteLocation';
 import { COMPACT_MAX_FONT_SCALE, fontFamilies, spacing } from '@/constants/theme';
-import { useSiteLocation } from '@/hooks/useSiteLocation';
 
 interface SitePointPickerProps {
   initialPoint: Coordinates | null;

@@ -6,11 +6,8 @@ import { Card } from '@/components/common/Card';
 import { FigureRow } from '@/components/common/FigureRow';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import {
-  getProjectKind,
-  PROJECT_KIND_STYLES,
-  ProjectTags,
-} from '@/components/projects/ProjectTags';
+import { getProjectKind, PROJECT_KIND_STYLES } from '@/components/projects/projectKind';
+import { ProjectTags } from '@/components/projects/ProjectTags';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormat } from '@/hooks/useFormat';
 import { selectMonthTotals } from '@/store/journal/journalSelectors';

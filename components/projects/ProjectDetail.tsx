@@ -4,14 +4,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
+import { usePendingApplications } from '@/components/applications/usePendingApplications';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { VerifiedCompanyChip } from '@/components/company/VerifiedCompanyChip';
+import { getProjectKind } from '@/components/projects/projectKind';
 import { PROJECT_TABS } from '@/components/projects/projectTabs';
-import { getProjectKind } from '@/components/projects/ProjectTags';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { usePendingApplications } from '@/hooks/usePendingApplications';
 import { ALL_NAMESPACES } from '@/i18n/resources';
 
 interface ProjectDetailProps {

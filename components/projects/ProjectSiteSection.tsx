@@ -18,8 +18,8 @@ import { TextField } from '@/components/common/form/TextField';
 import { Section } from '@/components/common/Section';
 import { LocationFailureBanner } from '@/components/map/LocationFailureBanner';
 import { SitePointPicker } from '@/components/map/SitePointPicker';
+import { useSiteLocation } from '@/components/map/useSiteLocation';
 import { formatSitePoint, type ProjectFormValues } from '@/components/projects/projectFormSchema';
-import { useSiteLocation } from '@/hooks/useSiteLocation';
 import { formatNumber } from '@/utils/format';
 
 const RADIUS_PRESETS_M = [MIN_GEOFENCE_M, 200, 300, 500, 700, MAX_GEOFENCE_M];

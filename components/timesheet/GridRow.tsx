@@ -1,8 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { colors, COMPACT_MAX_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 
 export interface GridLayout {
   /** The grid's horizontal scroll offset. */
@@ -39,17 +38,6 @@ export function GridRow({ layout, backgroundColor, label, fixedCell, children }:
       <Animated.View style={[styles.fixedCell, fixedCellStyle]}>{fixedCell}</Animated.View>
       {children}
     </View>
-  );
-}
-
-export function GridText(textProps: ComponentProps<typeof AppText>) {
-  return (
-    <AppText
-      tabular
-      numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      {...textProps}
-    />
   );
 }
 

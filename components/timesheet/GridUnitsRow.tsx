@@ -3,7 +3,8 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/common/Column';
-import { GridRow, GridText, type GridLayout } from '@/components/timesheet/GridRow';
+import { GridRow, type GridLayout } from '@/components/timesheet/GridRow';
+import { GridText } from '@/components/timesheet/GridText';
 import { colors } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 

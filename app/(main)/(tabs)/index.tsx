@@ -5,27 +5,27 @@ import { PendingApplicantsCards } from '@/components/applications/PendingApplica
 import { AutoCloseBanner } from '@/components/attendance/AutoCloseBanner';
 import { LocationExplanationSheet } from '@/components/attendance/LocationExplanationSheet';
 import { OpenAttendanceCard } from '@/components/attendance/OpenAttendanceCard';
+import { useClockInPosition } from '@/components/attendance/useClockInPosition';
+import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
+import { UnreadDocumentsCard } from '@/components/documents/UnreadDocumentsCard';
 import { ClockControls } from '@/components/home/ClockControls';
 import { MonthSummaryCard } from '@/components/home/MonthSummaryCard';
 import { TodayCard } from '@/components/home/TodayCard';
+import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
 import { NoProjectsState } from '@/components/projects/NoProjectsState';
+import { SettingsButton } from '@/components/settings/SettingsButton';
 import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
 import { SyncStatusChip } from '@/components/sync/SyncStatusChip';
+import { TodayTasksCard } from '@/components/tasks/TodayTasksCard';
+import { TbmConfirmationCards } from '@/components/tbm/TbmConfirmationCards';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useClockInPosition } from '@/hooks/useClockInPosition';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectAccount } from '@/store/account/accountSelectors';
 import { selectOpenAttendance } from '@/store/attendance/attendanceSelectors';
 import { selectCurrentProject } from '@/store/projects/projectSelectors';
-import { UnreadDocumentsCard } from '@/components/documents/UnreadDocumentsCard';
-import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
-import { TbmConfirmationCards } from '@/components/tbm/TbmConfirmationCards';
-import { TodayTasksCard } from '@/components/tasks/TodayTasksCard';
-import { SettingsButton } from '@/components/settings/SettingsButton';
-import { Row } from '@/components/common/Row';
 
 export default function HomeScreen() {
   const { t } = useTranslation('home');

@@ -1,6 +1,6 @@
 import type { Application } from '@harupum/domain/application';
-import type { Project } from '@harupum/domain/project';
 import { canRecruit } from '@harupum/domain/listing';
+import type { Project } from '@harupum/domain/project';
 
 import { useGetPendingApplicationsQuery } from '@/store/listings/applicationApi';
 
