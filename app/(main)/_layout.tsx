@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 
 import { useAutoClose } from '@/hooks/useAutoClose';
-import { useSyncTriggers } from '@/hooks/useSyncTriggers';
-import { useUploadTriggers } from '@/hooks/useUploadTriggers';
 import { useClockOutReminder } from '@/hooks/useClockOutReminder';
 import { useReopenEntryDrafts } from '@/hooks/useReopenEntryDrafts';
+import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+import { useUploadTriggers } from '@/hooks/useUploadTriggers';
 
 // A screen that a link or a notification opens has the tabs below it, so Back leads to Home.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
-import { useRestoredDraft } from '@/components/journal/useRestoredDraft';
 import { EntryForm } from '@/components/journal/EntryForm';
+import { useRestoredDraft } from '@/components/journal/useRestoredDraft';
 import { NoProjectsState } from '@/components/projects/NoProjectsState';
 import { ProjectNotFound } from '@/components/projects/ProjectNotFound';
 import { useAppSelector } from '@/hooks/useAppStore';

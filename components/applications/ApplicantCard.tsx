@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
-import { ContactButton } from '@/components/applications/ContactButton';
+import { ApplicantContactButton } from '@/components/applications/ApplicantContactButton';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -38,7 +38,9 @@ export function ApplicantCard({ application }: { application: Application }) {
         subtitle={t('applications.appliedOn', { date: formatDate(getWorkDate(createdAt)) })}
       />
       <Column gap="sm">
-        {applicantContact !== null && <ContactButton name={name} contact={applicantContact} />}
+        {applicantContact !== null && (
+          <ApplicantContactButton name={name} contact={applicantContact} />
+        )}
         <Row>
           <Button
             variant="dangerTinted"

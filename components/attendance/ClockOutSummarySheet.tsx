@@ -39,7 +39,7 @@ export function ClockOutSummarySheet({ dayKey, onClose }: ClockOutSummarySheetPr
     await dispatch(saveWorkUnits(dayKey, workUnits));
   });
 
-  // The entry is gone when the server rejected the clock-out; Home's banner then says so.
+  // `entry` is undefined after the server rejects the clock-out, which Home's banner reports.
   if (!entry) return null;
   const suggestedWorkUnits = suggestDayWorkUnits(attendances);
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BrandMark } from '@/components/auth/BrandMark';
+import { AppLogo } from '@/components/auth/AppLogo';
 import { BACKDROP_HEIGHT, SiteBackdrop } from '@/components/auth/SiteBackdrop';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Column';
@@ -31,7 +31,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps) {
       >
         <View style={styles.header}>
           <SiteBackdrop />
-          <BrandMark />
+          <AppLogo />
         </View>
         <Column gap="lg" style={styles.body}>
           <Column gap="xs">

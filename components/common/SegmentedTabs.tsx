@@ -8,7 +8,7 @@ import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
 
-export interface SegmentedTab<Value extends string> {
+interface SegmentedTab<Value extends string> {
   value: Value;
   label: string;
   badgeCount?: number;

@@ -10,11 +10,11 @@ import { ListRow } from '@/components/common/ListRow';
 import { LinkCompanySheet } from '@/components/company/LinkCompanySheet';
 import { useFormat } from '@/hooks/useFormat';
 
-/** A team project's company or, while it has none, the leader's way to link one. */
+/** A team project's company or, while it has none, the leader's button to link one. */
 export function CompanyLinkCard({ project }: { project: Project }) {
   const { t } = useTranslation('company');
   const { formatFullDate } = useFormat();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { companyName, linkedAt } = project;
 
   if (companyName !== null && linkedAt !== null) {
@@ -41,11 +41,9 @@ export function CompanyLinkCard({ project }: { project: Project }) {
         tone="accent"
         title={t('link.title')}
         subtitle={t('link.subtitle')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetVisible && (
-        <LinkCompanySheet project={project} onClose={() => setIsSheetVisible(false)} />
-      )}
+      {isSheetOpen && <LinkCompanySheet project={project} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDocumentFile } from '@/store/documents/documentFiles';
 import { selectUnreadDocuments } from '@/store/documents/documentSelectors';
+import { createTestPhone } from '@/test/createTestPhone';
 import { buildDocument } from '@/test/factories/document';
 import { buildProject } from '@/test/factories/project';
-import { createTestPhone } from '@/test/createTestPhone';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
 import { enterText } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';

@@ -19,11 +19,11 @@ interface ProjectSwitcherProps {
 
 export function ProjectSwitcher({ project, isClockedIn }: ProjectSwitcherProps) {
   const { t } = useTranslation(['home', 'errors']);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handlePress(): void {
     if (isClockedIn) toast.info(t('errors:attendance_already_open'));
-    else setIsSheetVisible(true);
+    else setIsSheetOpen(true);
   }
 
   return (
@@ -54,8 +54,8 @@ export function ProjectSwitcher({ project, isClockedIn }: ProjectSwitcherProps) 
           )}
         </Row>
       </Touchable>
-      {isSheetVisible && (
-        <ProjectSwitcherSheet selectedId={project.id} onClose={() => setIsSheetVisible(false)} />
+      {isSheetOpen && (
+        <ProjectSwitcherSheet selectedId={project.id} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -10,13 +10,13 @@ import { DiscardChangesGuard } from '@/components/common/form/DiscardChangesGuar
 import { TextField } from '@/components/common/form/TextField';
 import { Screen } from '@/components/common/Screen';
 import { EntryCard } from '@/components/journal/EntryCard';
-import { EntryDaySection } from '@/components/journal/EntryDaySection';
-import { EntryDateSection } from '@/components/journal/EntryDateSection';
 import { EntryExpensesSection } from '@/components/journal/EntryExpensesSection';
 import { EntryFooter } from '@/components/journal/EntryFooter';
 import { EntryPaySection } from '@/components/journal/EntryPaySection';
 import { EntryTimesSection } from '@/components/journal/EntryTimesSection';
 import { getEntryHref } from '@/components/journal/getEntryHref';
+import { NewEntryDaySection } from '@/components/journal/NewEntryDaySection';
+import { SavedEntryDateSection } from '@/components/journal/SavedEntryDateSection';
 import { useEntryForm, type EntryFormOptions } from '@/components/journal/useEntryForm';
 import { PhotosField } from '@/components/photos/PhotosField';
 
@@ -57,13 +57,13 @@ export function EntryForm(props: EntryFormOptions) {
         }
       >
         {originalDay.entry ? (
-          <EntryDateSection
+          <SavedEntryDateSection
             project={project}
             savedDate={originalDay.entry.date}
             moveViolation={moveViolation}
           />
         ) : (
-          <EntryDaySection project={project} />
+          <NewEntryDaySection project={project} />
         )}
         {conflictingEntry ? (
           <>

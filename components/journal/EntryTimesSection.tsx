@@ -8,10 +8,10 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Column } from '@/components/common/Column';
 import { AttendanceRowFields } from '@/components/journal/AttendanceRowFields';
-import type { EntryFormValues } from '@/store/journal/entryFormSchema';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { AttendanceRow } from '@/store/journal/dayEdit';
+import type { EntryFormValues } from '@/store/journal/entryFormSchema';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 
 const STANDARD_DAY_TIMES = { startTime: '07:00', endTime: '17:00' };

@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { ListingForm } from '@/components/listings/ListingForm';
 import { useGetProjectListingQuery } from '@/store/listings/listingApi';
 
-/** Loads the project's listing, or learns that it has none, before it displays the form. */
+/** Displays the form once the project's listing, or null for none, has loaded. */
 export function ListingEditor({ project }: { project: Project }) {
   const { t } = useTranslation('listings');
   const { currentData: listing, error, isError, refetch } = useGetProjectListingQuery(project.id);

@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useGetProjectListingQuery } from '@/store/listings/listingApi';
 import { formatListingTitle } from '@/utils/formatListing';
 
-/** The leader's way to the listing form, with the listing's state. */
+/** Displays the listing's state to the leader, and opens its form. */
 export function RecruitingCard({ project }: { project: Project }) {
   const { t } = useTranslation(['listings', 'common']);
   const language = useLanguage();

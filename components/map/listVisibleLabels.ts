@@ -14,7 +14,7 @@ const GRID_LABEL_MIN_ZOOM = 12.5;
 /** Relative to the font size, which is about the width of a Hangul syllable. */
 const LATIN_LETTER_WIDTH = 0.55;
 
-export interface VisibleLabel {
+interface VisibleLabel {
   key: string;
   name: string;
   pixel: Point;

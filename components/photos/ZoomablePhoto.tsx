@@ -43,14 +43,14 @@ export function ZoomablePhoto({ photoId, onSwipe }: ZoomablePhotoProps) {
     translateY.set(withTiming(clamp(translateY.get(), -maxY, maxY)));
   }
 
-  const pinch = usePinchGesture({
+  const pinchGesture = usePinchGesture({
     onUpdate: ({ scaleChange }) => {
       hasPinched.set(true);
       scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
     },
     onDeactivate: () => settleAtScale(scale.get()),
   });
-  const pan = usePanGesture({
+  const panGesture = usePanGesture({
     onBegin: () => hasPinched.set(false),
     onUpdate: ({ changeX, changeY }) => {
       translateX.set(translateX.get() + changeX);
@@ -63,12 +63,12 @@ export function ZoomablePhoto({ photoId, onSwipe }: ZoomablePhotoProps) {
       settleAtScale(scale.get());
     },
   });
-  const doubleTap = useTapGesture({
+  const doubleTapGesture = useTapGesture({
     numberOfTaps: 2,
     maxDistance: SWIPE_DISTANCE / 2,
     onActivate: () => settleAtScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE),
   });
-  const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
+  const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: translateX.get() },

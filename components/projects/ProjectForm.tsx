@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/common/form/DiscardChangesGuard';
 import { SubmitButton } from '@/components/common/form/SubmitButton';
 import { Screen } from '@/components/common/Screen';
+import { ProjectBasicsSection } from '@/components/projects/ProjectBasicsSection';
 import {
   createProjectFormValues,
   projectFormSchema,
 } from '@/components/projects/projectFormSchema';
-import { ProjectBasicsSection } from '@/components/projects/ProjectBasicsSection';
 import { ProjectSiteSection } from '@/components/projects/ProjectSiteSection';
 import { useToday } from '@/hooks/useNow';
 import { useSchemaForm } from '@/hooks/useSchemaForm';

@@ -2,17 +2,17 @@ import { isCurrentMember, isLinkedProject, type Project } from '@harupum/domain/
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
-import { JournalTab } from '@/components/journal/JournalTab';
-import type { AllNamespaces } from '@/i18n/resources';
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
-import { selectUnreadDocumentCount } from '@/store/documents/documentSelectors';
-import type { RootState } from '@/store/types';
+import { JournalTab } from '@/components/journal/JournalTab';
 import { PhotosTab } from '@/components/photos/PhotosTab';
-import { TeamTab } from '@/components/team/TeamTab';
+import { CompanyTasksTab } from '@/components/tasks/CompanyTasksTab';
 import { TasksTab } from '@/components/tasks/TasksTab';
 import { TbmTab } from '@/components/tbm/TbmTab';
-import { CompanyTasksTab } from '@/components/tasks/CompanyTasksTab';
+import { TeamTab } from '@/components/team/TeamTab';
+import type { AllNamespaces } from '@/i18n/resources';
+import { selectUnreadDocumentCount } from '@/store/documents/documentSelectors';
 import { selectPendingApplicationCount } from '@/store/listings/applicationApi';
+import type { RootState } from '@/store/types';
 
 interface ProjectTab {
   /** The value of the route's `tab` parameter. */

@@ -10,7 +10,7 @@ export interface ReportLocale {
 }
 
 /** A field with an empty `value` is not printed. */
-export interface ReportField {
+interface ReportField {
   label: string;
   value: string;
 }

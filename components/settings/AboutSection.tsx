@@ -11,7 +11,7 @@ import { Sheet } from '@/components/common/Sheet';
 
 export function AboutSection() {
   const { t } = useTranslation(['settings', 'privacy']);
-  const [areCreditsVisible, setAreCreditsVisible] = useState(false);
+  const [areCreditsOpen, setAreCreditsOpen] = useState(false);
 
   return (
     <Section title={t('about.title')}>
@@ -25,7 +25,7 @@ export function AboutSection() {
         <ListRow
           icon="ribbon-outline"
           title={t('about.credits')}
-          onPress={() => setAreCreditsVisible(true)}
+          onPress={() => setAreCreditsOpen(true)}
         />
         <Divider />
         <ListRow
@@ -36,9 +36,9 @@ export function AboutSection() {
         />
       </Card>
       <Sheet
-        visible={areCreditsVisible}
+        visible={areCreditsOpen}
         title={t('about.credits')}
-        onClose={() => setAreCreditsVisible(false)}
+        onClose={() => setAreCreditsOpen(false)}
       >
         <ListRow icon="text-outline" title={t('about.font')} subtitle={t('about.fontCredit')} />
         <ListRow icon="map-outline" title={t('about.map')} subtitle={t('about.mapCredit')} />

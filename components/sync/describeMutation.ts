@@ -1,18 +1,18 @@
 import { attendanceDescribers } from '@/components/attendance/attendanceDescribers';
 import { accountDescribers } from '@/components/auth/accountDescribers';
+import { documentDescribers } from '@/components/documents/documentDescribers';
 import { journalDescribers } from '@/components/journal/journalDescribers';
+import { paymentDescribers } from '@/components/pay/paymentDescribers';
+import { photoDescribers } from '@/components/photos/photoDescribers';
 import { projectDescribers } from '@/components/projects/projectDescribers';
 import type {
   DescriptionContext,
   MutationDescribers,
   MutationDescription,
 } from '@/components/sync/mutationDescribers';
-import type { Mutation, MutationPayloads, MutationType } from '@/store/sync/mutations';
-import { documentDescribers } from '@/components/documents/documentDescribers';
 import { taskDescribers } from '@/components/tasks/taskDescribers';
 import { tbmDescribers } from '@/components/tbm/tbmDescribers';
-import { photoDescribers } from '@/components/photos/photoDescribers';
-import { paymentDescribers } from '@/components/pay/paymentDescribers';
+import type { Mutation, MutationPayloads, MutationType } from '@/store/sync/mutations';
 
 // A new mutation type fails the type check until it has a describer here.
 const describers: MutationDescribers<MutationPayloads> = {

@@ -14,7 +14,7 @@ import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { useTaskHistoryInfiniteQuery } from '@/store/teamHistoryApi';
 
 /** A group is displayed as the header of the tasks that follow it. */
-export type TaskListItem = Task | TaskGroup;
+type TaskListItem = Task | TaskGroup;
 
 export function flattenTaskGroups(groups: TaskGroup[]): TaskListItem[] {
   return groups.flatMap((group) => (group.tasks.length > 0 ? [group, ...group.tasks] : []));

@@ -3,10 +3,10 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/common/Chip';
+import { Column } from '@/components/common/Column';
 import { FieldError } from '@/components/common/form/FieldError';
 import { FieldFrame } from '@/components/common/form/FieldFrame';
 import { TextBox } from '@/components/common/form/TextBox';
-import { Column } from '@/components/common/Column';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { HAZARD_TYPES, toggleSuggestion } from '@/components/tbm/hazardSuggestions';

@@ -4,10 +4,14 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 // Blank rows are removed after each row is validated, so that an error keeps its row index.
-const hazards = z
+const hazardRowsSchema = z
   .array(mediumTextSchema)
   .transform((rows) => compact(rows))
   .pipe(tbmFieldsSchema.shape.hazards);
 
-export const draftFormSchema = tbmFieldsSchema.omit({ status: true }).extend({ hazards });
-export const submissionFormSchema = tbmSubmissionSchema.omit({ status: true }).extend({ hazards });
+export const draftFormSchema = tbmFieldsSchema
+  .omit({ status: true })
+  .extend({ hazards: hazardRowsSchema });
+export const submissionFormSchema = tbmSubmissionSchema
+  .omit({ status: true })
+  .extend({ hazards: hazardRowsSchema });

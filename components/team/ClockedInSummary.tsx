@@ -13,7 +13,7 @@ export function ClockedInSummary({ members }: { members: Membership[] }) {
   const { t } = useTranslation('team');
   const isOutdated = useAppSelector(selectIsTeamOutdated);
   const clockedInCount = members.filter((member) => member.latestAttendance !== null).length;
-  // A clock-in sends no event to the leader, which keeps the busiest route short.
+  // A clock-in sends no event to the leader, which keeps the most frequent request fast.
   useSyncPolling(POLL_INTERVAL_MS);
 
   return (

@@ -9,7 +9,7 @@ import { Button, type ButtonProps } from '@/components/common/Button';
 import { Column } from '@/components/common/Column';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { Row } from '@/components/common/Row';
-import { InviteSheet } from '@/components/team/InviteSheet';
+import { InviteCodeSheet } from '@/components/team/InviteCodeSheet';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useGetInvitesQuery } from '@/store/team/inviteApi';
@@ -64,7 +64,11 @@ export function InviteControls({ project, variant }: InviteControlsProps) {
         </Row>
       )}
       {invite && (
-        <InviteSheet invite={invite} projectName={project.name} onClose={() => setInvite(null)} />
+        <InviteCodeSheet
+          invite={invite}
+          projectName={project.name}
+          onClose={() => setInvite(null)}
+        />
       )}
     </Column>
   );

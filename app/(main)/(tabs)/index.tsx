@@ -10,7 +10,7 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { UnreadDocumentsCard } from '@/components/documents/UnreadDocumentsCard';
 import { ClockControls } from '@/components/home/ClockControls';
-import { MonthSummaryCard } from '@/components/home/MonthSummaryCard';
+import { CurrentMonthCard } from '@/components/home/CurrentMonthCard';
 import { TodayCard } from '@/components/home/TodayCard';
 import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
 import { NoProjectsState } from '@/components/projects/NoProjectsState';
@@ -79,7 +79,7 @@ export default function HomeScreen() {
           <TbmConfirmationCards />
           <PendingApplicantsCards />
           <TodayTasksCard />
-          <MonthSummaryCard period={getPeriod(today)} />
+          <CurrentMonthCard period={getPeriod(today)} />
         </>
       ) : (
         <NoProjectsState />

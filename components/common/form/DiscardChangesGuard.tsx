@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { DiscardChangesSheet } from '@/components/common/form/DiscardChangesSheet';
 
 interface DiscardChangesGuardProps {
-  /** Set before leaving for a reason other than a submit, such as deleting the record. */
+  /** Set while the edits are saved without a submit, such as by an autosave. */
   disabled?: boolean;
   /** Replaces the comparison with the form's initial and submitted values. */
   hasChanges?: boolean;

@@ -6,7 +6,7 @@ import { Column } from '@/components/common/Column';
 import { FieldError } from '@/components/common/form/FieldError';
 import { Row } from '@/components/common/Row';
 
-export interface FieldLabelProps {
+interface FieldLabelProps {
   label: string;
   hint?: string;
   /** Marks the label. The schema decides whether an empty value is valid. */

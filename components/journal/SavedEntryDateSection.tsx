@@ -9,14 +9,18 @@ import { useToday } from '@/hooks/useNow';
 import type { MoveViolation } from '@/store/journal/moveEntry';
 import { getLastJournalDate } from '@/store/projects/getLastJournalDate';
 
-interface EntryDateSectionProps {
+interface SavedEntryDateSectionProps {
   project: Project;
   savedDate: string;
   moveViolation: MoveViolation | null;
 }
 
 /** The date of a saved entry. */
-export function EntryDateSection({ project, savedDate, moveViolation }: EntryDateSectionProps) {
+export function SavedEntryDateSection({
+  project,
+  savedDate,
+  moveViolation,
+}: SavedEntryDateSectionProps) {
   const { t } = useTranslation('journal');
   const lastDate = getLastJournalDate(project, useToday());
   const { value: date, setValue: setDate } = useFormField<string>('date');

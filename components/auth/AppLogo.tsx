@@ -8,7 +8,7 @@ import { Row } from '@/components/common/Row';
 import { brandMark } from '@/constants/brandMark';
 import { colors, radii } from '@/constants/theme';
 
-export function BrandMark() {
+export function AppLogo() {
   const { t } = useTranslation();
 
   return (

@@ -20,13 +20,13 @@ import { revokeInvite } from '@/store/team/teamThunks';
 
 const QR_CODE_SIZE = 168;
 
-interface InviteSheetProps {
+interface InviteCodeSheetProps {
   invite: Invite;
   projectName: string;
   onClose: () => void;
 }
 
-export function InviteSheet({ invite, projectName, onClose }: InviteSheetProps) {
+export function InviteCodeSheet({ invite, projectName, onClose }: InviteCodeSheetProps) {
   const { t } = useTranslation('team');
   const dispatch = useAppDispatch();
   const { sharing } = useDeviceServices();

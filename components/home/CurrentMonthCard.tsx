@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { selectMonthTotals } from '@/store/journal/journalSelectors';
 
 /** The totals of `period` over all projects. */
-export function MonthSummaryCard({ period }: { period: string }) {
+export function CurrentMonthCard({ period }: { period: string }) {
   const { t } = useTranslation('home');
   const { formatMoney, formatUnits } = useFormat();
   const { payKrw, workUnits, daysWorked } = useAppSelector((state) =>

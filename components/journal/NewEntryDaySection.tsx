@@ -7,16 +7,16 @@ import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/common/form/DateField';
 import { FieldFrame } from '@/components/common/form/FieldFrame';
 import { PickerBox } from '@/components/common/form/PickerBox';
-import type { EntryFormValues } from '@/store/journal/entryFormSchema';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useNow';
+import type { EntryFormValues } from '@/store/journal/entryFormSchema';
 import { getLastJournalDate } from '@/store/projects/getLastJournalDate';
 import { selectInitialWage, selectProjects } from '@/store/projects/projectSelectors';
 import type { RootState } from '@/store/types';
 import { formatNumber } from '@/utils/format';
 
 /** The project and the date of a new entry. */
-export function EntryDaySection({ project }: { project: Project }) {
+export function NewEntryDaySection({ project }: { project: Project }) {
   const { t } = useTranslation('journal');
   const store = useStore<RootState>();
   const today = useToday();

@@ -6,13 +6,13 @@ import { toast } from 'sonner-native';
 import { Button } from '@/components/common/Button';
 import { formatIdentifier } from '@/utils/formatIdentifier';
 
-interface ContactButtonProps {
+interface ApplicantContactButtonProps {
   name: string;
   /** A phone number in E.164 or an e-mail address. */
   contact: string;
 }
 
-export function ContactButton({ name, contact }: ContactButtonProps) {
+export function ApplicantContactButton({ name, contact }: ApplicantContactButtonProps) {
   const { t } = useTranslation('listings');
   const isPhone = getSignInMethod(contact) === 'phone';
   const formattedContact = formatIdentifier(contact);
