@@ -98,12 +98,15 @@ describe('position', () => {
     ['On site', {}],
     ['Outside the site', { position: BUSAN_POSITION }],
     ['Position unavailable', { position: null }],
-  ])('displays "%s"', async (expectedLabel, location) => {
-    await renderAndClockIn({ location });
+  ])(
+    'displays "%s" without a review warning on an unlinked project',
+    async (expectedLabel, location) => {
+      await renderAndClockIn({ location });
 
-    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
-    expect(screen.queryByText(/company may review/)).toBeNull();
-  });
+      expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+      expect(screen.queryByText(/company may review/)).toBeNull();
+    },
+  );
 
   test('warns about a company review outside the site of a linked project', async () => {
     const projectFields = { type: 'team', companyId: crypto.randomUUID(), companyVerified: true };

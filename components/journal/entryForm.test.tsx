@@ -61,7 +61,7 @@ async function restartApp(phone, path = '/') {
   await renderApp({ phone, path });
 }
 
-function listStored(phone, tableName) {
+function listServerRecords(phone, tableName) {
   return phone.backend.account.getTable(tableName).list();
 }
 
@@ -80,7 +80,7 @@ describe('expenses', () => {
     phone.setOnline(true);
     await phone.runSync();
 
-    expect(listStored(phone, 'expenses')).toMatchObject([
+    expect(listServerRecords(phone, 'expenses')).toMatchObject([
       { entryId: entry.id, category: 'transport', amountKrw: 3200, memo: '버스' },
     ]);
   });
@@ -101,7 +101,7 @@ describe('expenses', () => {
 
     await submitForm(phone);
 
-    expect(listStored(phone, 'expenses')).toEqual([]);
+    expect(listServerRecords(phone, 'expenses')).toEqual([]);
   });
 
   test('requires an amount', async () => {
@@ -130,11 +130,13 @@ describe('date change', () => {
 
     await submitForm(phone);
 
-    expect(listStored(phone, 'journalEntries')).toMatchObject([
+    expect(listServerRecords(phone, 'journalEntries')).toMatchObject([
       otherEntry,
       { date: '2026-02-27', notes: '3층 배근', photoIds: [photoId] },
     ]);
-    expect(listStored(phone, 'expenses')).toMatchObject([{ date: '2026-02-27', amountKrw: 9000 }]);
+    expect(listServerRecords(phone, 'expenses')).toMatchObject([
+      { date: '2026-02-27', amountKrw: 9000 },
+    ]);
   });
 
   test('queues nothing and asks for a connection offline', async () => {
@@ -193,7 +195,9 @@ describe('deletion', () => {
     await submitForm(phone, 'Delete');
 
     const tableNames = ['journalEntries', 'attendances', 'expenses', 'photos'];
-    expect(tableNames.flatMap((tableName) => listStored(phone, tableName))).toEqual([otherEntry]);
+    expect(tableNames.flatMap((tableName) => listServerRecords(phone, tableName))).toEqual([
+      otherEntry,
+    ]);
   });
 
   test('keeps an expense that another phone added after the form opened', async () => {
@@ -205,7 +209,7 @@ describe('deletion', () => {
 
     await submitForm(phone, 'Delete');
 
-    expect(listStored(phone, 'expenses')).toEqual([addedExpense]);
+    expect(listServerRecords(phone, 'expenses')).toEqual([addedExpense]);
   });
 });
 
@@ -250,8 +254,8 @@ describe('unfinished form', () => {
 
     await submitForm(phone);
 
-    await waitUntil(() => listStored(phone, 'photos').length === 3);
-    expect(listStored(phone, 'journalEntries').at(-1).photoIds).toHaveLength(2);
+    await waitUntil(() => listServerRecords(phone, 'photos').length === 3);
+    expect(listServerRecords(phone, 'journalEntries').at(-1).photoIds).toHaveLength(2);
   });
 
   test("keeps another phone's changes to the fields that the user did not edit", async () => {

@@ -87,7 +87,7 @@ describe('Applicants', () => {
   test.each([
     ['Call 윤재민, 010-1234-5678', '+821012345678', 'tel:+821012345678'],
     ['E-mail 윤재민, yoon@example.com', 'yoon@example.com', 'mailto:yoon@example.com'],
-  ])('"%s" opens %s', async (buttonName, applicantContact, expectedUrl) => {
+  ])('"%s" opens the URL for %s', async (buttonName, applicantContact, expectedUrl) => {
     jest.mocked(openURL).mockResolvedValue(true);
     await openTeamTab({ applicantContact });
 

@@ -82,7 +82,7 @@ describe('timesheet', () => {
 
     await pressButton('Previous month');
 
-    expect(await screen.findByRole('button', { name: /Try again|Retry/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     expect(screen.queryByLabelText(LEADER_ROW_LABEL)).toBeNull();
   });
 

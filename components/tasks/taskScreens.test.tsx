@@ -52,13 +52,23 @@ test("a push message's link displays a task that is due tomorrow", async () => {
   expect(await screen.findByText('Me · Due Tue, Mar 10')).toBeOnTheScreen();
 });
 
-test('older tasks load on request, read-only and under Earlier only', async () => {
+async function renderOlderTask() {
   await renderTasks([{ dueDate: '2026-01-05', doneAt: '2026-01-05T03:00:00.000Z' }]);
   await pressChip('Earlier');
 
   await pressButton('Show older tasks');
+}
+
+test('an older task that is loaded on request is read-only', async () => {
+  await renderOlderTask();
 
   expect(await screen.findByRole('checkbox')).toBeDisabled();
+});
+
+test('an older task is not listed under Today', async () => {
+  await renderOlderTask();
+  await screen.findByRole('checkbox');
+
   await pressChip('Today');
   expect(screen.queryByRole('checkbox')).toBeNull();
 });
@@ -71,13 +81,21 @@ test("Home lists only the user's own tasks of today", async () => {
   expect(await screen.findByRole('checkbox')).toHaveTextContent(/Mine/);
 });
 
-test('Done works offline and is sent with the time of the tap', async () => {
+test('a task that is checked offline is marked Done and Pending', async () => {
   const { api, phone } = await renderTasks([{}], { role: 'member' });
   phone.setOnline(false);
 
   await pressCheckbox(/Set wall forms/);
   expect(await screen.findByText('Done')).toBeOnTheScreen();
   expect(screen.getByText('Pending')).toBeOnTheScreen();
+});
+
+test('a task that is checked offline is sent with the time of the tap', async () => {
+  const { api, phone } = await renderTasks([{}], { role: 'member' });
+  phone.setOnline(false);
+  await pressCheckbox(/Set wall forms/);
+  await screen.findByText('Pending');
+
   await api.setTime('2026-03-10T00:00:00.000Z');
   phone.setOnline(true);
   await phone.runSync();

@@ -254,7 +254,7 @@ test('an older report loads on request and opens read-only', async () => {
   expect(await screen.findByText('Cover the shaft')).toBeOnTheScreen();
 });
 
-test('a link to a deleted draft offers the way to Home', async () => {
+test('a link to a deleted draft offers Go to Home', async () => {
   await renderTbm(DRAFT_PATH, { role: 'member', tbmReports: [] });
 
   expect(await screen.findByRole('button', { name: 'Go to Home' })).toBeOnTheScreen();

@@ -102,7 +102,7 @@ describe('Team tab', () => {
     expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
   });
 
-  test('knows offline that the leader and a member clocked in today', async () => {
+  test('selects the clocked-in leader and member while offline', async () => {
     const { api, phone, project, teammate } = await openTeamTab();
     const attendance = buildAttendance({ projectId: project.id, ...OPEN_ATTENDANCE });
     api.account.seed({ attendances: [attendance] });

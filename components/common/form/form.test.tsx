@@ -22,6 +22,7 @@ import { Toaster } from '@/components/common/Toaster';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ConnectionError } from '@/services/apiErrors';
 import { createTestPhone } from '@/test/createTestPhone';
+import { pressButton } from '@/test/pressButton';
 
 const OPTIONS = [
   { value: 'meals', label: 'Meals' },
@@ -79,10 +80,6 @@ async function openForm({
   await fireEvent.press(await screen.findByText('Open form'));
   await screen.findByText('Form');
   return onSubmit;
-}
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function enterWage(text) {
