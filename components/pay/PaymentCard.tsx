@@ -1,6 +1,5 @@
 import type { Payment } from '@harupum/domain/payment';
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -11,7 +10,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { selectIsPaymentPending } from '@/store/pay/paySelectors';
 
 export function PaymentCard({ payment, onPress }: { payment: Payment; onPress: () => void }) {
-  const { t } = useTranslation('pay');
   const { formatDate, formatMoney } = useFormat();
   const isPending = useAppSelector((state) => selectIsPaymentPending(state, payment.id));
 

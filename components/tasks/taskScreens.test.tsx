@@ -82,7 +82,7 @@ test("Home lists only the user's own tasks of today", async () => {
 });
 
 test('a task that is checked offline is marked Done and Pending', async () => {
-  const { api, phone } = await renderTasks([{}], { role: 'member' });
+  const { phone } = await renderTasks([{}], { role: 'member' });
   phone.setOnline(false);
 
   await pressCheckbox(/Set wall forms/);
