@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { companyListQuerySchema } from '@harupum/domain/company';
 import { documentInputSchema, documentSchema } from '@harupum/domain/document';
 import { idParamsSchema } from '@harupum/domain/fields';
@@ -8,7 +10,7 @@ import { requireLinkedProject } from '../access/companyAccess.ts';
 import type { App, ServerContext } from '../context.ts';
 import { issueDocument, withdrawDocument } from '../documents/companyWrites.ts';
 import { listDocuments } from '../documents/queries.ts';
-import { createMultipartRouteOptions, readMultipartForm } from '../http/multipart.ts';
+import { createMultipartRouteOptions, processMultipartForm } from '../http/multipart.ts';
 import { noContentSchema } from '../http/responses.ts';
 
 const DOCUMENT_FORM = {
@@ -44,8 +46,10 @@ export function registerCompanyDocumentRoutes(app: App, context: ServerContext):
       summary: 'Issue a contract or a payslip to a current or former member',
       response: { 200: documentSchema },
     }),
-    async (request) =>
-      issueDocument(context, request.companyId, await readMultipartForm(request, DOCUMENT_FORM)),
+    (request) =>
+      processMultipartForm(context, request, DOCUMENT_FORM, async (fields, filePath) =>
+        issueDocument(context, request.companyId, { fields, file: await readFile(filePath) }),
+      ),
   );
 
   app.delete(

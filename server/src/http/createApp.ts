@@ -72,7 +72,6 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
 
   await app.register(fastifyAccepts);
   await app.register(fastifyMultipart, { limits: MULTIPART_LIMITS });
-  app.decorate('uploadDirectory', dependencies.fileStorage.temporaryDirectory);
   await registerOpenApi(app, dependencies.publicUrl);
   return app;
 }

@@ -1,17 +1,17 @@
-import { readFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
+import type { MultipartFields } from '@fastify/multipart';
 import { DomainError, type ErrorCode } from '@harupum/domain/errors';
 import { BYTES_PER_MB } from '@harupum/domain/limits';
 import { mapValues } from 'es-toolkit';
 import type { FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 
-declare module 'fastify' {
-  interface FastifyInstance {
-    /** Holds uploads in progress. The clean-up job deletes those of a killed process. */
-    uploadDirectory: string;
-  }
-}
+import type { ServerContext } from '../context.ts';
 
 /** A multipart body: text fields, and one file in the field `file`, in any order. */
 export interface MultipartForm<FieldsSchema extends z.ZodObject> {
@@ -20,17 +20,24 @@ export interface MultipartForm<FieldsSchema extends z.ZodObject> {
   tooLargeErrorCode: ErrorCode;
 }
 
-const savedFileSchema = z.object({ file: z.string({ error: 'must be a file' }) });
+const hasFileSchema = z.object({ file: z.literal(true, { error: 'must be a file' }) });
 
+/** `request.saveRequestFiles` would log a client's oversized or malformed body as an error. */
 async function saveParts(
   request: FastifyRequest,
   { maxFileBytes, tooLargeErrorCode }: MultipartForm<z.ZodObject>,
-): ReturnType<FastifyRequest['saveRequestFiles']> {
+  filePath: string,
+): Promise<{ partsByName: MultipartFields; hasFile: boolean }> {
+  let partsByName: MultipartFields = {};
+  let hasFile = false;
   try {
-    return await request.saveRequestFiles({
-      tmpdir: request.server.uploadDirectory,
-      limits: { fileSize: maxFileBytes },
-    });
+    for await (const part of request.parts({ limits: { fileSize: maxFileBytes } })) {
+      partsByName = part.fields;
+      if (part.type !== 'file') continue;
+      await pipeline(part.file, createWriteStream(filePath, { mode: 0o600 }));
+      hasFile = part.fieldname === 'file';
+    }
+    return { partsByName, hasFile };
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       const message = `file must be at most ${maxFileBytes / BYTES_PER_MB} MB`;
@@ -45,30 +52,26 @@ async function saveParts(
 }
 
 /**
- * Streams the file to `filePath`, which is deleted after the response, and validates the fields.
- * Call it outside a transaction.
+ * Streams the file to disk, validates the fields and runs `operation`, after which the file is
+ * deleted. Call it outside a transaction.
  */
-export async function saveMultipartForm<FieldsSchema extends z.ZodObject>(
+export async function processMultipartForm<FieldsSchema extends z.ZodObject, Result>(
+  { fileStorage }: ServerContext,
   request: FastifyRequest,
   form: MultipartForm<FieldsSchema>,
-): Promise<{ fields: z.output<FieldsSchema>; filePath: string }> {
-  const { files, values } = await saveParts(request, form);
-  const file = files.find(({ fieldname }) => fieldname === 'file')?.filepath;
-  // A file or a repeated field has no `value`, and stays an object that its schema rejects.
-  const textValues = mapValues(values, (part) => (part as { value?: unknown }).value ?? part);
-  return {
-    fields: form.fieldsSchema.parse(textValues),
-    filePath: savedFileSchema.parse({ file }).file,
-  };
-}
-
-/** Like `saveMultipartForm`, but reads the file into memory. */
-export async function readMultipartForm<FieldsSchema extends z.ZodObject>(
-  request: FastifyRequest,
-  form: MultipartForm<FieldsSchema>,
-): Promise<{ fields: z.output<FieldsSchema>; file: Buffer }> {
-  const { fields, filePath } = await saveMultipartForm(request, form);
-  return { fields, file: await readFile(filePath) };
+  operation: (fields: z.output<FieldsSchema>, filePath: string) => Promise<Result>,
+): Promise<Result> {
+  const filePath = path.join(fileStorage.temporaryDirectory, randomUUID());
+  try {
+    const { partsByName, hasFile } = await saveParts(request, form, filePath);
+    // A file or a repeated field has no `value`, and stays an object that its schema rejects.
+    const values = mapValues(partsByName, (part) => (part as { value?: unknown }).value ?? part);
+    const fields = form.fieldsSchema.parse(values);
+    hasFileSchema.parse({ file: hasFile });
+    return await operation(fields, filePath);
+  } finally {
+    await rm(filePath, { force: true });
+  }
 }
 
 /** Returns route options that add the form to the OpenAPI document; the handler validates it. */

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 
 import { MAX_PHOTO_BYTES } from '@harupum/domain/limits';
 import { addMilliseconds } from '@harupum/domain/time';
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import { Client } from 'pg';
 import sharp from 'sharp';
 
@@ -14,7 +15,13 @@ import {
   countConcurrentStatuses,
 } from '../../../test/server/assertions.ts';
 import { collectChannelMessages } from '../../../test/server/channelMessages.ts';
-import { createTestTeam, createTestWorker, NOW } from '../../../test/server/fixtures.ts';
+import {
+  context,
+  createTestTeam,
+  createTestWorker,
+  logLines,
+  NOW,
+} from '../../../test/server/fixtures.ts';
 import {
   createTestEntry,
   listEntries,
@@ -105,6 +112,27 @@ for (const [title, createContent, status, code] of [
 
     assertError(response, status, code);
     assert.equal(await countStoredFiles(), fileCount);
+  });
+}
+
+test('POST /photos logs no error for a file over 10 MB', async () => {
+  const { user, fields } = await createJournal();
+
+  await uploadPhoto(user, fields, Buffer.alloc(MAX_PHOTO_BYTES + 1));
+
+  assert.deepEqual(uniq(logLines.map((line) => JSON.parse(line).msg)), ['Request completed']);
+});
+
+for (const [description, content] of [
+  ['a stored photo', undefined],
+  ['a file over 10 MB', Buffer.alloc(MAX_PHOTO_BYTES + 1)],
+]) {
+  test(`POST /photos deletes the temporary file of ${description}`, async () => {
+    const { user, fields } = await createJournal();
+
+    await uploadPhoto(user, fields, content);
+
+    assert.deepEqual(await readdir(context.fileStorage.temporaryDirectory), []);
   });
 }
 

@@ -12,7 +12,7 @@ import { z } from 'zod';
 
 import { listAccessibleProjects } from '../access/projectAccess.ts';
 import type { App, ServerContext } from '../context.ts';
-import { createMultipartRouteOptions, saveMultipartForm } from '../http/multipart.ts';
+import { createMultipartRouteOptions, processMultipartForm } from '../http/multipart.ts';
 import { noContentSchema } from '../http/responses.ts';
 import { sendStoredFile } from '../http/sendStoredFile.ts';
 import { runSyncWrite } from '../sync/syncWrite.ts';
@@ -35,8 +35,9 @@ export function registerPhotoRoutes(app: App, context: ServerContext): void {
       response: { 200: photoSchema, 204: noContentSchema },
     }),
     async (request, reply) => {
-      const { fields, filePath } = await saveMultipartForm(request, PHOTO_FORM);
-      const photo = await addPhoto(context, request.userId, fields, filePath);
+      const photo = await processMultipartForm(context, request, PHOTO_FORM, (fields, filePath) =>
+        addPhoto(context, request.userId, fields, filePath),
+      );
       return photo ?? reply.code(204).send();
     },
   );
