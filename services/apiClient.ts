@@ -10,7 +10,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** The response schema of a route that returns 204. */
 export const noContentSchema = z.null();
 
-export interface ApiRequest {
+interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   params?: object;

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { dateSchema, idSchema, mediumTextSchema, moneySchema } from './fields.ts';
 
 export const expenseCategorySchema = z.enum(['meals', 'transport', 'tools', 'materials', 'other']);
-export type ExpenseCategory = z.infer<typeof expenseCategorySchema>;
 
 export const expenseSchema = z.object({
   id: z.string(),

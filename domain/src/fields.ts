@@ -55,3 +55,4 @@ export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
 export const idParamsSchema = z.object({ id: idSchema });
+export const projectKeySchema = z.object({ projectId: idSchema });

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { idSchema } from './fields.ts';
 import { createIssue } from './validation.ts';
 
 /** Omits 0, O, 1 and I, which are easily confused. */
@@ -26,7 +25,6 @@ export const inviteCodeSchema = z
   .refine((code) => CODE_PATTERN.test(code), createIssue('invalidInviteCode'));
 
 export const inviteParamsSchema = z.object({ code: inviteCodeSchema });
-export const inviteProjectSchema = z.object({ projectId: idSchema });
 export const joinInputSchema = z.object({ inviteCode: inviteCodeSchema });
 
 /** The server stores only a hash of `code`, so it returns `code` and `url` once, on creation. */

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
-import { idSchema } from './fields.ts';
 import { inviteCodeSchema } from './invite.ts';
 import { MS_PER_DAY } from './time.ts';
 
 export const LINK_CODE_TTL_MS = 7 * MS_PER_DAY;
-
-export const linkCodeInputSchema = z.object({ projectId: idSchema });
 
 /** The server stores only a hash of `code`, so it returns `code` once, on creation. */
 export const linkCodeSchema = z.object({ code: z.string(), expiresAt: z.string() });

@@ -22,7 +22,6 @@ export const listQuerySchema = z.object({
   projectId: idSchema.optional(),
   cursor: cursorSchema.optional(),
 });
-export type ListQuery = z.infer<typeof listQuerySchema>;
 
 /** `from` and `to` are inclusive work dates. */
 export const dateRangeQuerySchema = listQuerySchema.extend({

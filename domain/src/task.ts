@@ -29,8 +29,6 @@ export const taskFieldsSchema = z.object({
 });
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 
-export const taskProjectSchema = taskFieldsSchema.pick({ projectId: true });
-
 export const taskInputSchema = taskFieldsSchema.partial();
 export type TaskInput = z.infer<typeof taskInputSchema>;
 

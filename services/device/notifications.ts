@@ -1,3 +1,4 @@
+import type { PushTokenInput } from '@harupum/domain/pushToken';
 import { MS_PER_SECOND } from '@harupum/domain/time';
 import { withTimeout } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
@@ -15,11 +16,6 @@ export interface Reminder {
   triggerAt: string;
 }
 
-export interface DevicePushToken {
-  platform: 'ios' | 'android';
-  pushToken: string;
-}
-
 export interface NotificationService extends Permission {
   /**
    * Shows notifications in the foreground, and creates or renames the Android channel.
@@ -33,7 +29,7 @@ export interface NotificationService extends Permission {
   /** Cancels every reminder and dismisses every delivered notification. */
   clearNotifications: () => Promise<void>;
   /** Resolves to null when remote push is unavailable, as on Android without Firebase. */
-  getPushToken: () => Promise<DevicePushToken | null>;
+  getPushToken: () => Promise<PushTokenInput | null>;
   /** Reports each tap once, the one that launched the app included. Returns the unsubscriber. */
   subscribeToTaps: (listener: (url: string) => void) => () => void;
 }
@@ -43,7 +39,7 @@ const CHANNEL_ID = 'default';
 // Without a connection, iOS never answers a token request.
 const PUSH_TOKEN_TIMEOUT_MS = 15 * MS_PER_SECOND;
 
-async function readPushToken(): Promise<DevicePushToken> {
+async function readPushToken(): Promise<PushTokenInput> {
   const { type, data } = await Notifications.getDevicePushTokenAsync();
   return { platform: type === 'ios' ? 'ios' : 'android', pushToken: data };
 }

@@ -1,3 +1,4 @@
+import { PDF_MIME_TYPE } from '@harupum/domain/document';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -61,7 +62,7 @@ export const nativeSharing: Sharing = {
       // Android's WebView otherwise applies the system font scale to the page.
       textZoom: 100,
     });
-    await shareTemporaryFile({ fileName, mimeType: 'application/pdf' }, (destination) =>
+    await shareTemporaryFile({ fileName, mimeType: PDF_MIME_TYPE }, (destination) =>
       new File(uri).move(destination),
     );
   },

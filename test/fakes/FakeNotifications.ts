@@ -1,15 +1,13 @@
-import type {
-  DevicePushToken,
-  NotificationService,
-  Reminder,
-} from '@/services/device/notifications';
+import type { PushTokenInput } from '@harupum/domain/pushToken';
+
+import type { NotificationService, Reminder } from '@/services/device/notifications';
 
 import { FakePermission } from './FakePermission';
 
 export class FakeNotifications extends FakePermission implements NotificationService {
   readonly remindersById = new Map<string, Reminder>();
   channelName: string | null = null;
-  pushToken: DevicePushToken | null = null;
+  pushToken: PushTokenInput | null = null;
   private readonly tapListeners = new Set<(url: string) => void>();
   private launchUrl: string | null = null;
 
@@ -35,7 +33,7 @@ export class FakeNotifications extends FakePermission implements NotificationSer
     this.remindersById.clear();
   }
 
-  async getPushToken(): Promise<DevicePushToken | null> {
+  async getPushToken(): Promise<PushTokenInput | null> {
     return this.pushToken;
   }
 

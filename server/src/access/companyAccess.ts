@@ -1,6 +1,5 @@
 // Decides whether a verified company may read or write a project.
 import type { CompanyProject } from '@harupum/domain/company';
-import { DomainError } from '@harupum/domain/errors';
 import { and, eq } from 'drizzle-orm';
 
 import type { Queryable } from '../database/database.ts';
@@ -36,8 +35,4 @@ export async function lockLinkedProject(
 ): Promise<LinkedProject> {
   await lockProject(transaction, key.projectId);
   return requireLinkedProject(transaction, key);
-}
-
-export function requireActiveProject({ status }: Pick<CompanyProject, 'status'>): void {
-  if (status === 'archived') throw new DomainError('project_archived', 'The project is archived');
 }

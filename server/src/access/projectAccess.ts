@@ -71,6 +71,11 @@ export function requireAction(project: Project, action: ProjectAction): void {
   if (requirement) throw new DomainError(requirement.code, requirement.message);
 }
 
+/** For a caller without a membership: a company, or the holder of an invite. */
+export function requireActiveProject({ status }: Pick<Project, 'status'>): void {
+  if (status === 'archived') throw new DomainError(ACTIVE_PROJECT.code, ACTIVE_PROJECT.message);
+}
+
 /** Returns the project as the user sees it. Throws 404 for a user who was never a member. */
 export async function requireProjectAccess(
   database: Queryable,

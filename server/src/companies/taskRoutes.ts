@@ -1,13 +1,10 @@
 import { companyListQuerySchema } from '@harupum/domain/company';
-import { idParamsSchema } from '@harupum/domain/fields';
+import { idParamsSchema, projectKeySchema } from '@harupum/domain/fields';
 import { createPageSchema } from '@harupum/domain/lists';
-import { taskInputSchema, taskProjectSchema, taskSchema } from '@harupum/domain/task';
+import { taskInputSchema, taskSchema } from '@harupum/domain/task';
 
-import {
-  lockLinkedProject,
-  requireActiveProject,
-  requireLinkedProject,
-} from '../access/companyAccess.ts';
+import { lockLinkedProject, requireLinkedProject } from '../access/companyAccess.ts';
+import { requireActiveProject } from '../access/projectAccess.ts';
 import type { App, ServerContext } from '../context.ts';
 import { runTransaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
@@ -45,7 +42,7 @@ export function registerCompanyTaskRoutes(app: App, context: ServerContext): voi
     ({ companyId, params: { id }, body }) =>
       runTransaction(context, async (transaction) => {
         const stored = await findTask(transaction, id);
-        const { projectId } = taskProjectSchema.parse({ ...stored, ...body });
+        const { projectId } = projectKeySchema.parse({ ...stored, ...body });
         const project = await lockLinkedProject(transaction, { companyId, projectId });
         requireActiveProject(project);
         return saveTask(

@@ -10,7 +10,8 @@ import { DomainError } from '@harupum/domain/errors';
 import { eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
-import { lockLinkedProject, requireActiveProject } from '../access/companyAccess.ts';
+import { lockLinkedProject } from '../access/companyAccess.ts';
+import { requireActiveProject } from '../access/projectAccess.ts';
 import type { ServerContext } from '../context.ts';
 import { runTransaction } from '../database/transaction.ts';
 import type { FileStorage } from '../files/FileStorage.ts';

@@ -2,6 +2,7 @@ import { DomainError } from '@harupum/domain/errors';
 import type { InvitePreview, InviteSummary } from '@harupum/domain/invite';
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 
+import { requireActiveProject } from '../access/projectAccess.ts';
 import { users } from '../account/table.ts';
 import { companies } from '../companies/table.ts';
 import type { Queryable } from '../database/database.ts';
@@ -79,8 +80,6 @@ export async function requireUsableInvite(
   if (membership?.removedAt && invite.createdAt <= membership.removedAt) {
     throw new DomainError('invite_predates_removal', "The invite predates the caller's removal");
   }
-  if (invite.projectStatus === 'archived') {
-    throw new DomainError('project_archived', 'The project is archived');
-  }
+  requireActiveProject({ status: invite.projectStatus });
   return { ...invite, memberCount, isMember: false };
 }

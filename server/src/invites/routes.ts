@@ -1,7 +1,7 @@
+import { projectKeySchema } from '@harupum/domain/fields';
 import {
   inviteParamsSchema,
   invitePreviewSchema,
-  inviteProjectSchema,
   inviteSchema,
   inviteSummarySchema,
 } from '@harupum/domain/invite';
@@ -23,7 +23,7 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Create an invite',
-        body: inviteProjectSchema,
+        body: projectKeySchema,
         response: { 200: inviteSchema },
       },
     },
@@ -40,7 +40,7 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: "List a project's unexpired invites, without their codes",
-        querystring: inviteProjectSchema,
+        querystring: projectKeySchema,
         response: { 200: createPageSchema(inviteSummarySchema) },
       },
     },
@@ -56,7 +56,7 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Revoke every invite of a project',
-        querystring: inviteProjectSchema,
+        querystring: projectKeySchema,
         response: { 204: noContentSchema },
       },
     },

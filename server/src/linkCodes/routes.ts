@@ -1,4 +1,5 @@
-import { linkCodeInputSchema, linkCodeSchema } from '@harupum/domain/linkCode';
+import { projectKeySchema } from '@harupum/domain/fields';
+import { linkCodeSchema } from '@harupum/domain/linkCode';
 
 import type { App, ServerContext } from '../context.ts';
 import { runTransaction } from '../database/transaction.ts';
@@ -10,7 +11,7 @@ export function registerLinkCodeRoute(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Create a single-use code with which a company links a team project',
-        body: linkCodeInputSchema,
+        body: projectKeySchema,
         response: { 200: linkCodeSchema },
       },
     },

@@ -4,8 +4,7 @@ import { LINK_CODE_TTL_MS, type LinkCode } from '@harupum/domain/linkCode';
 import { addMilliseconds } from '@harupum/domain/time';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 
-import { requireActiveProject } from '../access/companyAccess.ts';
-import { lockProjectAccess } from '../access/projectAccess.ts';
+import { lockProjectAccess, requireActiveProject } from '../access/projectAccess.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { type MembershipKey, updateProject } from '../projects/queries.ts';
 import { projects } from '../projects/table.ts';

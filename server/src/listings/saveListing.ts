@@ -1,10 +1,6 @@
 import { DomainError } from '@harupum/domain/errors';
-import {
-  type Listing,
-  listingFieldsSchema,
-  type ListingInput,
-  mergeListingFields,
-} from '@harupum/domain/listing';
+import { projectKeySchema } from '@harupum/domain/fields';
+import { type Listing, type ListingInput, mergeListingFields } from '@harupum/domain/listing';
 import { eq } from 'drizzle-orm';
 
 import { lockProjectAccess } from '../access/projectAccess.ts';
@@ -13,8 +9,6 @@ import { createNotFoundError } from '../http/errors.ts';
 import { publishProjectUpdate } from '../realtime/publishEvent.ts';
 import { findListing, getListing, listProjectListings } from './queries.ts';
 import { listings } from './table.ts';
-
-const projectKeySchema = listingFieldsSchema.pick({ projectId: true });
 
 export async function saveListing(
   transaction: Transaction,

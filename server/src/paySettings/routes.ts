@@ -1,7 +1,6 @@
-import { idSchema } from '@harupum/domain/fields';
+import { projectKeySchema } from '@harupum/domain/fields';
 import { createPageSchema } from '@harupum/domain/lists';
 import { paySettingsInputSchema, paySettingsSchema } from '@harupum/domain/paySettings';
-import { z } from 'zod';
 
 import { requireProjectAccess } from '../access/projectAccess.ts';
 import { lockUser } from '../account/queries.ts';
@@ -30,7 +29,7 @@ export function registerPaySettingsRoutes(app: App, context: ServerContext): voi
     {
       schema: {
         summary: "Update the given fields of the caller's pay settings for a project",
-        params: z.object({ projectId: idSchema }),
+        params: projectKeySchema,
         body: paySettingsInputSchema,
         response: { 200: paySettingsSchema },
       },

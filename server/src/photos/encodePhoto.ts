@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
 import { DomainError } from '@harupum/domain/errors';
-import { MAX_PHOTO_EDGE_PX, MAX_PHOTO_PIXELS } from '@harupum/domain/limits';
+import { BYTES_PER_MB, MAX_PHOTO_EDGE_PX, MAX_PHOTO_PIXELS } from '@harupum/domain/limits';
 import type { PhotoSize } from '@harupum/domain/photo';
 import { limitAsync } from 'es-toolkit';
 import sharp, { type Metadata } from 'sharp';
@@ -11,7 +11,7 @@ import sharp, { type Metadata } from 'sharp';
 const THUMBNAIL_EDGE_PX = 720;
 // Optimized coding would hold the whole image in memory.
 const JPEG_OPTIONS = { quality: 80, optimiseCoding: false };
-const MAX_DECODER_BYTES = 160 * 1024 * 1024;
+const MAX_DECODER_BYTES = 160 * BYTES_PER_MB;
 const STREAMED_ROW_COUNT = 2000;
 
 // JPEG, PNG and WebP. No other content reaches a decoder, in particular no SVG.

@@ -1,15 +1,13 @@
 import type { Language, NotificationSettings } from '@harupum/domain/account';
+import type { DocumentType } from '@harupum/domain/document';
+import type { Task } from '@harupum/domain/task';
 
 /** What happened. The recipient's language and switches are read at delivery. */
 export type PushNotification = { projectId: string } & (
-  | { type: 'taskAssigned'; taskId: string; source: 'team' | 'company'; title: string }
+  | { type: 'taskAssigned'; taskId: string; source: Task['source']; title: string }
   | { type: 'issuePhoto'; caption: string }
   | { type: 'tbmToConfirm'; reportId: string }
-  | {
-      type: 'documentIssued';
-      documentId: string;
-      documentType: 'contract' | 'payslip';
-    }
+  | { type: 'documentIssued'; documentId: string; documentType: DocumentType }
   | { type: 'applicationReceived'; applicantName: string }
   | { type: 'applicationAccepted' }
   | { type: 'applicationDeclined' }

@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-export interface MailMessage {
+interface MailMessage {
   to: string;
   subject: string;
   text: string;

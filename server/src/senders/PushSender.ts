@@ -1,6 +1,6 @@
-export interface PushMessage {
-  platform: 'ios' | 'android';
-  pushToken: string;
+import type { PushTokenInput } from '@harupum/domain/pushToken';
+
+export interface PushMessage extends PushTokenInput {
   title: string;
   body: string;
   /** The link that the app opens when the notification is tapped. */

@@ -1,9 +1,8 @@
-import { idParamsSchema } from '@harupum/domain/fields';
+import { idParamsSchema, projectKeySchema } from '@harupum/domain/fields';
 import { createPageSchema } from '@harupum/domain/lists';
 import { isLinkedProject } from '@harupum/domain/project';
 import {
   taskInputSchema,
-  taskProjectSchema,
   taskQuerySchema,
   taskSchema,
   taskStatusInputSchema,
@@ -52,7 +51,7 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     ({ userId, params: { id }, body }) =>
       runTransaction(context, async (transaction) => {
         const stored = await findTask(transaction, id);
-        const { projectId } = taskProjectSchema.parse({ ...stored, ...body });
+        const { projectId } = projectKeySchema.parse({ ...stored, ...body });
         const source = stored?.source ?? 'team';
         const project = await lockTaskForEdit(transaction, userId, { projectId, source });
         return saveTask(transaction, context, { id, source, project, authorId: userId }, body);

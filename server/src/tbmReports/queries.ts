@@ -26,7 +26,7 @@ import type { Transaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { tbmAttendees, tbmReports } from './table.ts';
 
-export const TBM_PAGE_SIZE = 50;
+const TBM_PAGE_SIZE = 50;
 
 async function selectReports(
   database: Queryable,

@@ -1,4 +1,5 @@
 import { DomainError } from '@harupum/domain/errors';
+import { projectKeySchema } from '@harupum/domain/fields';
 import type { Project } from '@harupum/domain/project';
 import {
   addConfirmation,
@@ -6,7 +7,6 @@ import {
   requireIdenticalSubmission,
   reviseTbmReport,
   shouldRequestConfirmation,
-  tbmFieldsSchema,
   type TbmConfirmation,
   type TbmInput,
   type TbmReport,
@@ -35,8 +35,6 @@ interface ReportWrite {
   userId: string;
   id: string;
 }
-
-const projectKeySchema = tbmFieldsSchema.pick({ projectId: true });
 
 /** Reads the report under the project's lock, so that no concurrent write can change it. */
 async function lockReport(

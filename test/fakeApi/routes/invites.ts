@@ -1,11 +1,11 @@
 import { DomainError } from '@harupum/domain/errors';
+import { projectKeySchema } from '@harupum/domain/fields';
 import {
   type Invite,
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_VALID_DAYS,
   type InvitePreview,
-  inviteProjectSchema,
   inviteSummarySchema,
 } from '@harupum/domain/invite';
 import type { Project } from '@harupum/domain/project';
@@ -31,7 +31,7 @@ export const routes: FakeRoutes = {
   'POST /invites': ({ api, account, body, now }) => {
     const code = sampleSize([...INVITE_CODE_ALPHABET], INVITE_CODE_LENGTH).join('');
     return account.getTable<Invite>('invites').put({
-      ...inviteProjectSchema.parse(body),
+      ...projectKeySchema.parse(body),
       code,
       url: `${api.url}/join/${code}`,
       createdBy: account.user.id,
