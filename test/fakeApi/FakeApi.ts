@@ -27,7 +27,7 @@ interface FakeResponse {
   body?: unknown;
 }
 
-function toErrorResponse(error: unknown): FakeResponse {
+function createErrorResponse(error: unknown): FakeResponse {
   if (error instanceof DomainError) {
     return {
       status: ERROR_STATUSES[error.code],
@@ -44,7 +44,7 @@ function toErrorResponse(error: unknown): FakeResponse {
     };
   }
   console.error('A fake API route threw', error);
-  return toErrorResponse(new DomainError('internal_error', String(error)));
+  return createErrorResponse(new DomainError('internal_error', String(error)));
 }
 
 /** The REST routes in memory, served on a loopback port. */
@@ -97,7 +97,7 @@ export class FakeApi implements TestBackend {
     const { request } = await readRequest(message);
     const { status, body } =
       [...this.scriptedResponses].findLast((pattern) => matchRoute(pattern, request)) ??
-      (await this.runRoute(request).catch(toErrorResponse));
+      (await this.runRoute(request).catch(createErrorResponse));
     sendResponse(response, status, body);
   }
 

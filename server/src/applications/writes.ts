@@ -12,7 +12,7 @@ import type { Transaction } from '../database/transaction.ts';
 import { getListing } from '../listings/queries.ts';
 import { listings } from '../listings/table.ts';
 import { addMember } from '../memberships/addMember.ts';
-import { isCurrentMember } from '../memberships/queries.ts';
+import { hasCurrentMembership } from '../memberships/queries.ts';
 import { lockProject, type MembershipKey } from '../projects/queries.ts';
 import { queuePush } from '../push/queuePush.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
@@ -56,7 +56,7 @@ export async function submitApplication(
   const applicant = await lockUser(transaction, key.applicantId);
   const { projectId } = await getListing(transaction, key.listingId);
   await lockProject(transaction, projectId);
-  if (await isCurrentMember(transaction, { projectId, userId: applicant.id })) {
+  if (await hasCurrentMembership(transaction, { projectId, userId: applicant.id })) {
     throw new DomainError('already_member', "The caller is already a member of the listing's team");
   }
 

@@ -1,36 +1,13 @@
 import { idParamsSchema } from '@harupum/domain/fields';
-import {
-  type Listing,
-  listingInputSchema,
-  listingQuerySchema,
-  listingSchema,
-} from '@harupum/domain/listing';
+import { listingInputSchema, listingQuerySchema, listingSchema } from '@harupum/domain/listing';
 import { createPageSchema } from '@harupum/domain/lists';
 
 import { requireProjectAccess } from '../access/projectAccess.ts';
-import { findOwnApplication } from '../applications/queries.ts';
 import type { App, ServerContext } from '../context.ts';
-import type { Queryable } from '../database/database.ts';
 import { runTransaction } from '../database/transaction.ts';
-import { createNotFoundError } from '../http/errors.ts';
-import { isCurrentMember } from '../memberships/queries.ts';
-import { getListing, listProjectListings, searchListings } from './queries.ts';
+import { listProjectListings, searchListings } from './queries.ts';
 import { saveListing } from './saveListing.ts';
-
-/** A closed listing is visible only to its team and its applicants. */
-async function getVisibleListing(
-  database: Queryable,
-  id: string,
-  userId: string,
-): Promise<Listing> {
-  const listing = await getListing(database, id);
-  const isVisible =
-    listing.open ||
-    (await isCurrentMember(database, { projectId: listing.projectId, userId })) ||
-    (await findOwnApplication(database, { listingId: id, applicantId: userId })) !== undefined;
-  if (!isVisible) throw createNotFoundError('Listing', id);
-  return listing;
-}
+import { requireVisibleListing } from './visibility.ts';
 
 export function registerListingRoutes(app: App, context: ServerContext): void {
   const { database, timeSource } = context;
@@ -61,7 +38,7 @@ export function registerListingRoutes(app: App, context: ServerContext): void {
         response: { 200: listingSchema },
       },
     },
-    ({ userId, params }) => getVisibleListing(database, params.id, userId),
+    ({ userId, params }) => requireVisibleListing(database, params.id, userId),
   );
 
   app.put(

@@ -4,7 +4,7 @@ import { MAX_MEMBERS_PER_PROJECT } from '@harupum/domain/limits';
 import type { Transaction } from '../database/transaction.ts';
 import type { MembershipKey } from '../projects/queries.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
-import { isCurrentMember, matchCurrentMembers } from './queries.ts';
+import { hasCurrentMembership, matchCurrentMembers } from './queries.ts';
 import { memberships } from './table.ts';
 
 /**
@@ -16,7 +16,7 @@ export async function addMember(
   { projectId, userId }: MembershipKey,
   now: Date,
 ): Promise<void> {
-  if (await isCurrentMember(transaction, { projectId, userId })) return;
+  if (await hasCurrentMembership(transaction, { projectId, userId })) return;
 
   const memberCount = await transaction.$count(memberships, matchCurrentMembers(projectId));
   if (memberCount >= MAX_MEMBERS_PER_PROJECT) {

@@ -6,7 +6,7 @@ import type { Transaction } from '../database/transaction.ts';
 import type { MembershipKey } from '../projects/queries.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
 import { tasks } from '../tasks/table.ts';
-import { isCurrentMember, matchMembership } from './queries.ts';
+import { hasCurrentMembership, matchMembership } from './queries.ts';
 import { memberships } from './table.ts';
 
 async function unassignOpenTasks(
@@ -35,7 +35,7 @@ export async function endMembership(
     { projectId, userId: callerId },
     isRemoval ? 'manageProject' : 'accessOwnRecords',
   );
-  if (!(await isCurrentMember(transaction, key))) return;
+  if (!(await hasCurrentMembership(transaction, key))) return;
 
   requireAction(project, 'writeAsMember');
   if (userId === project.ownerId) {

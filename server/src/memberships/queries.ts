@@ -29,7 +29,10 @@ export function matchCurrentMembers(projectId: string): SQL | undefined {
   return and(eq(memberships.projectId, projectId), isNull(memberships.leftAt));
 }
 
-export async function isCurrentMember(database: Queryable, key: MembershipKey): Promise<boolean> {
+export async function hasCurrentMembership(
+  database: Queryable,
+  key: MembershipKey,
+): Promise<boolean> {
   const filter = and(matchMembership(key), isNull(memberships.leftAt));
   return (await database.$count(memberships, filter)) > 0;
 }

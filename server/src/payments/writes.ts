@@ -12,7 +12,7 @@ import { hasTombstone, insertTombstones } from '../sync/tombstones.ts';
 import { deletePaymentRow, findOwnPayment, listOwnPayments, upsertPayment } from './queries.ts';
 
 /** Pay can arrive after the user has left or the project is archived, but not in the future. */
-function validatePaidDate(paidDate: string, now: Date): void {
+function requireValidPaidDate(paidDate: string, now: Date): void {
   const violation = findJournalDateViolation({ leftAt: null, archivedAt: null }, paidDate, now);
   if (violation) throw violation;
 }
@@ -29,7 +29,7 @@ export async function savePayment(
   const fields = paymentFieldsSchema.parse({ ...stored, ...input });
   const membershipKey = { userId: write.userId, projectId: fields.projectId };
   await requireProjectAccess(write.transaction, membershipKey, 'accessOwnRecords');
-  validatePaidDate(fields.paidDate, write.now);
+  requireValidPaidDate(fields.paidDate, write.now);
 
   const payment = limitPayment(
     { ...fields, id },

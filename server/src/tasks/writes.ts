@@ -12,7 +12,7 @@ import { clampTimestamp } from '@harupum/domain/time';
 import type { ServerContext } from '../context.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { createNotFoundError } from '../http/errors.ts';
-import { isCurrentMember } from '../memberships/queries.ts';
+import { hasCurrentMembership } from '../memberships/queries.ts';
 import { queuePush } from '../push/queuePush.ts';
 import { publishEvent } from '../realtime/publishEvent.ts';
 import { deleteTaskRow, findTask, upsertTask } from './queries.ts';
@@ -25,7 +25,9 @@ async function hasValidAssignee(
   transaction: Transaction,
   { projectId, assigneeId }: Task,
 ): Promise<boolean> {
-  return assigneeId === null || isCurrentMember(transaction, { projectId, userId: assigneeId });
+  return (
+    assigneeId === null || hasCurrentMembership(transaction, { projectId, userId: assigneeId })
+  );
 }
 
 interface TaskWrite extends Pick<Task, 'id' | 'source'> {
