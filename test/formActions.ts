@@ -7,6 +7,10 @@ export async function pressChip(name: string): Promise<void> {
   await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
+export async function pressCheckbox(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
 export async function enterText(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -11,7 +11,7 @@ export async function waitUntil(
   const deadline = Date.now() + timeoutMs;
   while (!(await isConditionMet())) {
     if (Date.now() > deadline)
-      throw new Error(`Still false after ${timeoutMs} ms: ${isConditionMet}`);
+      throw new Error(`isConditionMet is still false after ${timeoutMs} ms: ${isConditionMet}`);
     await sleep(POLL_INTERVAL_MS);
   }
 }

@@ -8,10 +8,10 @@ import { buildPhoto } from '@/test/factories/photo';
 import { buildProject } from '@/test/factories/project';
 import { TEST_USER_ID } from '@/test/factories/user';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { TEST_JPEG } from '@/test/fakes/FakePhotos';
 import { enterText, pickDateTime } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
+import { TEST_JPEG } from '@/test/testJpeg';
 import { waitUntil } from '@/test/waitUntil';
 
 const project = buildProject();

@@ -4,9 +4,8 @@ import { openURL } from 'expo-linking';
 import { buildApplication, buildListing } from '@/test/factories/listing';
 import { buildProject } from '@/test/factories/project';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { enterText, pressSelectBox } from '@/test/formActions';
+import { enterText, pressCheckbox, pressSelectBox } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
-import { pressCheckbox } from '@/test/pressCheckbox';
 import { renderApp } from '@/test/renderApp';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));

@@ -5,9 +5,9 @@ import { buildPhoto } from '@/test/factories/photo';
 import { buildProject } from '@/test/factories/project';
 import { TEST_USER_ID } from '@/test/factories/user';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { TEST_JPEG } from '@/test/fakes/FakePhotos';
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
+import { TEST_JPEG } from '@/test/testJpeg';
 
 const project = buildProject();
 const teamProject = { ...project, type: 'team', role: 'member' };

@@ -8,11 +8,11 @@ import { createTestPhone } from '@/test/createTestPhone';
 import { buildEntry } from '@/test/factories/journal';
 import { buildProject } from '@/test/factories/project';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { TEST_JPEG } from '@/test/fakes/FakePhotos';
 import { enterText, pressChip } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
 import { startRealServer } from '@/test/RealServer';
 import { renderApp } from '@/test/renderApp';
+import { TEST_JPEG } from '@/test/testJpeg';
 
 async function openSettingsOffline(options) {
   const phone = await createTestPhone(options);

@@ -4,9 +4,8 @@ import { buildProject } from '@/test/factories/project';
 import { buildTask } from '@/test/factories/task';
 import { TEST_USER_ID } from '@/test/factories/user';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { enterText, pressChip } from '@/test/formActions';
+import { enterText, pressCheckbox, pressChip } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
-import { pressCheckbox } from '@/test/pressCheckbox';
 import { renderApp } from '@/test/renderApp';
 
 const OTHER_USER_ID = '00000000-0000-4000-8000-000000000002';

@@ -6,9 +6,8 @@ import { buildMembership } from '@/test/factories/membership';
 import { buildProject } from '@/test/factories/project';
 import { buildTbmAttendee, buildTbmReport } from '@/test/factories/tbmReport';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { enterText } from '@/test/formActions';
+import { enterText, pressCheckbox } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
-import { pressCheckbox } from '@/test/pressCheckbox';
 import { renderApp } from '@/test/renderApp';
 
 const projectId = crypto.randomUUID();

@@ -109,12 +109,16 @@ test('a sign-in code is mailed through SMTP_URL', async () => {
   assert.match(outbox.findLastCode('worker@harupum.test'), /^\d{6}$/);
 });
 
-test('phone sign-in is neither offered nor accepted without SMS_WEBHOOK_URL', async () => {
-  const methodsResponse = await fetch(`${servers[0].url}/auth/methods`);
-  const codeResponse = await requestCode(servers[0], '010-1234-5678');
+test('phone sign-in is not offered without SMS_WEBHOOK_URL', async () => {
+  const response = await fetch(`${servers[0].url}/auth/methods`);
 
-  assert.deepEqual(await methodsResponse.json(), { methods: ['email'] });
-  assert.equal((await codeResponse.json()).code, 'phone_sign_in_unavailable');
+  assert.deepEqual(await response.json(), { methods: ['email'] });
+});
+
+test('a phone number is rejected without SMS_WEBHOOK_URL', async () => {
+  const response = await requestCode(servers[0], '010-1234-5678');
+
+  assert.equal((await response.json()).code, 'phone_sign_in_unavailable');
 });
 
 test('SIGTERM lets a running request finish, and exits with 0', async (t) => {

@@ -23,7 +23,7 @@ import { selectPendingCount } from '@/store/sync/syncSelectors';
 import { createTestPhone } from '@/test/createTestPhone';
 import { buildProject } from '@/test/factories/project';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { TEST_JPEG } from '@/test/fakes/FakePhotos';
+import { TEST_JPEG } from '@/test/testJpeg';
 import { waitUntil } from '@/test/waitUntil';
 
 const project = buildProject();

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createApiTeam, MEMBER_LOGIN } from '@/test/createApiTeam';
-import { enterText, pressChip } from '@/test/formActions';
+import { enterText, pressCheckbox, pressChip } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
-import { pressCheckbox } from '@/test/pressCheckbox';
 import { startRealServer } from '@/test/RealServer';
 import { renderApp } from '@/test/renderApp';
 

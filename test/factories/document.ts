@@ -2,8 +2,8 @@ import type { CompanyDocument } from '@harupum/domain/document';
 
 import { TEST_USER_ID } from './user';
 
-export function buildDocument(overrides: Partial<CompanyDocument> = {}): CompanyDocument {
-  const id = overrides.id ?? crypto.randomUUID();
+export function buildDocument(fields: Partial<CompanyDocument> = {}): CompanyDocument {
+  const id = fields.id ?? crypto.randomUUID();
   return {
     id,
     companyId: crypto.randomUUID(),
@@ -15,6 +15,6 @@ export function buildDocument(overrides: Partial<CompanyDocument> = {}): Company
     issuedAt: '2026-03-05T00:00:00.000Z',
     readAt: null,
     acknowledgedAt: null,
-    ...overrides,
+    ...fields,
   };
 }

@@ -2,7 +2,7 @@ import { type Project, PROJECT_DEFAULTS } from '@harupum/domain/project';
 
 import { TEST_USER_ID } from './user';
 
-export function buildProject(overrides: Partial<Project> = {}): Project {
+export function buildProject(fields: Partial<Project> = {}): Project {
   return {
     ...PROJECT_DEFAULTS,
     id: crypto.randomUUID(),
@@ -18,6 +18,6 @@ export function buildProject(overrides: Partial<Project> = {}): Project {
     role: 'leader',
     joinedAt: '2026-01-01T00:00:00.000Z',
     leftAt: null,
-    ...overrides,
+    ...fields,
   };
 }

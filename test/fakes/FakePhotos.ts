@@ -1,12 +1,7 @@
 import type { Photos } from '@/services/device/photos';
 
+import { TEST_JPEG } from '../testJpeg';
 import type { FakeDisk } from './FakeDisk';
-
-/** A grey JPEG of 8 x 6 px, which the real server accepts. */
-export const TEST_JPEG = Buffer.from(
-  '/9j/2wBDAP//////////////////////////////////////////////////////////////////////////////////////2wBDAf//////////////////////////////////////////////////////////////////////////////////////wAARCAAGAAgDASIAAhEBAxEB/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/xAAUAQEAAAAAAAAAAAAAAAAAAAAA/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AAA//2Q==',
-  'base64',
-);
 
 export class FakePhotos implements Photos {
   /** The contents of the files that the user selects in the gallery. Empty means cancelled. */

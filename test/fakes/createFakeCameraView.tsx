@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { CameraViewProps } from '@/services/device/camera';
 
+import { TEST_JPEG } from '../testJpeg';
 import type { FakeDisk } from './FakeDisk';
 import type { FakePermission } from './FakePermission';
-import { TEST_JPEG } from './FakePhotos';
 
 /** The view calls `onReady` when it mounts with permission, and `onError` without. */
 export function createFakeCameraView(

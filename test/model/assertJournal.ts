@@ -34,7 +34,7 @@ function assertSameIds(name: string, actualIds: string[], expectedIds: Iterable<
   assert.ok(problems.length === 0, `${name} ${differingIds}: ${problems}`);
 }
 
-/** Typed times beat the first clock-out tap, which beats auto-close. */
+/** In descending precedence: typed times, the first clock-out tap, auto-close. */
 function listAllowedTimes({ clockInAt, clockOutTaps, typedTimes }: AttendanceModel, now: Date) {
   if (!typedTimes.allowedValues.includes(null)) {
     return typedTimes.allowedValues.map((times) => ({ ...times, autoClosed: false }));

@@ -1,16 +1,11 @@
 // Creates records on a server in another process.
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
-
 import { createPhotoForm } from '../../dev/api/postPhoto.ts';
+import { TEST_JPEG } from '../testJpeg.ts';
 import { HttpClient } from './HttpClient.ts';
 
 export const START_DATE = '2000-01-01';
-
-const JPEG = await sharp({ create: { width: 8, height: 6, channels: 3, background: 'grey' } })
-  .jpeg()
-  .toBuffer();
 
 /** Signs a new user in with the code that the server mails to `outbox`. */
 export async function signUpUser(serverUrl, outbox) {
@@ -51,6 +46,6 @@ export function assignTask({ projectId, leader, member }) {
 }
 
 export function addFeedPhoto({ projectId, leader }) {
-  const form = createPhotoForm({ projectId, takenAt: new Date().toISOString() }, JPEG);
+  const form = createPhotoForm({ projectId, takenAt: new Date().toISOString() }, TEST_JPEG);
   return leader.sendRequest('POST', '/photos', form);
 }

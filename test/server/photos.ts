@@ -3,13 +3,12 @@ import sharp, { type Sharp } from 'sharp';
 
 import { type ApiClient, type ApiResponse, requireSuccess } from '../../dev/api/ApiClient.ts';
 import { postPhoto } from '../../dev/api/postPhoto.ts';
+import { TEST_JPEG } from '../testJpeg.ts';
 import { context, NOW } from './fixtures.ts';
 
 export function createTestImage(width: number, height: number): Sharp {
   return sharp({ create: { width, height, channels: 3, background: 'grey' } });
 }
-
-const TEST_JPEG = await createTestImage(8, 6).jpeg().toBuffer();
 
 export function uploadPhoto(
   client: ApiClient,

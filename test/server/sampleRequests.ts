@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_PDF_BYTES, MAX_PHOTO_BYTES } from '@harupum/domain/limits';
 import { addDays, getPeriod } from '@harupum/domain/time';
-import sharp from 'sharp';
 
 import { LISTING_TERMS } from '../listingTerms.ts';
+import { TEST_JPEG } from '../testJpeg.ts';
 import { TEST_PDF } from '../testPdf.ts';
 import type { RouteRequest } from './encodeRequest.ts';
 
@@ -45,10 +45,6 @@ interface SampleRequest extends RouteRequest {
 }
 
 type RequestBuilder = (data: SampleData) => Partial<SampleRequest>;
-
-const JPEG = await sharp({ create: { width: 8, height: 6, channels: 3, background: 'grey' } })
-  .jpeg()
-  .toBuffer();
 
 const buildEmptyRequest: RequestBuilder = () => ({});
 const buildProjectQuery: RequestBuilder = ({ projectId }) => ({ query: { projectId } });
@@ -150,7 +146,7 @@ export const SAMPLE_REQUESTS: Record<string, RequestBuilder> = {
       projectId,
       entryId: entry.id,
       takenAt: attendance.clockInAt,
-      file: JPEG,
+      file: TEST_JPEG,
     },
     maxFileBytes: MAX_PHOTO_BYTES,
     recordName: 'photo',

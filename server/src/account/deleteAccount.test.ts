@@ -27,6 +27,7 @@ import {
   insertTestPhoto,
   pullChanges,
 } from '../../../test/server/journal.ts';
+import { countStoredFiles } from '../../../test/server/photos.ts';
 import {
   createTestInvite,
   findProject,
@@ -60,10 +61,6 @@ async function findTablesContaining(...values) {
       return rowCount > 0;
     },
   );
-}
-
-async function countStoredFiles() {
-  return (await Array.fromAsync(context.fileStorage.list())).length;
 }
 
 async function createOwnRecords(worker) {

@@ -99,14 +99,21 @@ test('GET /applications continues on a second page', async () => {
   );
 });
 
-test('applying several times at once stores one application and sends one push message', async () => {
+test('concurrent repeats of an application are stored once', async () => {
   const { leader, outsider, listing } = await createRecruitingTeam();
-  await registerTestPushToken(leader);
 
   const statuses = await countConcurrentStatuses(4, () => postApplication(outsider, listing));
 
   assert.deepEqual(statuses, { 200: 4 });
   assert.equal((await listItems(leader, '/applications')).length, 1);
+});
+
+test('concurrent repeats of an application send one push message', async () => {
+  const { leader, outsider, listing } = await createRecruitingTeam();
+  await registerTestPushToken(leader);
+
+  await countConcurrentStatuses(4, () => postApplication(outsider, listing));
+
   assert.equal((await deliverPushMessages(leader)).length, 1);
 });
 
@@ -184,16 +191,19 @@ for (const [status, otherStatus, expectedRole] of [
     ]);
   });
 
-  test(`an application that is ${status} cannot be ${otherStatus} or withdrawn`, async () => {
-    const { leader, applicant, applicationUrl } = await createTeamWithApplicant();
-
+  test(`an application that is ${status} cannot be ${otherStatus}`, async () => {
+    const { leader, applicationUrl } = await createTeamWithApplicant();
     await leader.patch(applicationUrl, { status });
 
-    assertError(
-      await leader.patch(applicationUrl, { status: otherStatus }),
-      422,
-      'application_decided',
-    );
+    const response = await leader.patch(applicationUrl, { status: otherStatus });
+
+    assertError(response, 422, 'application_decided');
+  });
+
+  test(`an application that is ${status} cannot be withdrawn`, async () => {
+    const { leader, applicant, applicationUrl } = await createTeamWithApplicant();
+    await leader.patch(applicationUrl, { status });
+
     assertError(await applicant.delete(applicationUrl), 422, 'application_decided');
   });
 }
@@ -255,7 +265,7 @@ test('an accepted applicant who is no longer a member can apply again', async ()
   assert.deepEqual((await postApplication(applicant, listing)).json(), application);
 });
 
-test('withdrawing removes the application, and a repeat succeeds', async () => {
+test('withdrawing an application is idempotent', async () => {
   const { leader, applicant, applicationUrl } = await createTeamWithApplicant();
 
   const statuses = await countConcurrentStatuses(2, () => applicant.delete(applicationUrl));

@@ -47,7 +47,7 @@ test('an interrupted write leaves only the previous file', async () => {
   assert.equal(await text((await storage.read('a.pdf')).stream), 'previous');
 });
 
-test('delete removes a file and can be repeated', async () => {
+test('delete is idempotent', async () => {
   await storage.write('a.jpg', Buffer.from('photo'));
 
   await storage.delete('a.jpg');

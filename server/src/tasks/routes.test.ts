@@ -216,12 +216,18 @@ test('the assignee gets one push message, and none for a later edit', async () =
   assert.equal((await deliverPushMessages(team.member)).length, 1);
 });
 
-test('the leader can neither edit nor delete a company task', async () => {
+test('the leader cannot edit a company task', async () => {
   const { leader, task } = await createCompanyTask();
-  const url = `/tasks/${task.id}`;
 
-  assertError(await leader.put(url, { title: '자재 정리' }), 403, 'company_task_read_only');
-  assertError(await leader.delete(url), 403, 'company_task_read_only');
+  const response = await leader.put(`/tasks/${task.id}`, { title: '자재 정리' });
+
+  assertError(response, 403, 'company_task_read_only');
+});
+
+test('the leader cannot delete a company task', async () => {
+  const { leader, task } = await createCompanyTask();
+
+  assertError(await leader.delete(`/tasks/${task.id}`), 403, 'company_task_read_only');
 });
 
 test('a member can complete a company task', async () => {

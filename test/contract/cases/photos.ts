@@ -1,7 +1,7 @@
 import { getEntryId } from '@harupum/domain/journalEntry';
 
 import { buildPhoto } from '@/test/factories/photo';
-import { TEST_JPEG } from '@/test/fakes/FakePhotos';
+import { TEST_JPEG } from '@/test/testJpeg';
 
 import { type CreateUser, createUserWithProject } from '../contractUser';
 
