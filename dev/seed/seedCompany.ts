@@ -1,27 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import type { DocumentInput } from '@harupum/domain/document';
-import type { JournalEntry } from '@harupum/domain/journalEntry';
 import type { LinkCode } from '@harupum/domain/linkCode';
-import type { Page } from '@harupum/domain/lists';
-import {
-  addDays,
-  addMonths,
-  createTimestamp,
-  getPeriod,
-  getPeriodRange,
-} from '@harupum/domain/time';
+import { addDays, addMonths, createTimestamp, getPeriod } from '@harupum/domain/time';
 
 import { ApiClient, requireSuccess } from '../api/ApiClient.ts';
 import { createDocumentForm } from '../api/createDocumentForm.ts';
 import { createVerifiedCompany } from '../api/createVerifiedCompany.ts';
 import { DEMO_COMPANY_API_KEY } from './demoCompany.ts';
 import { createContractContent, createPayslipContent } from './demoDocuments.ts';
+import { fetchMonthEntries } from './fetchMonthEntries.ts';
 import { renderTablePdf, type TablePdf } from './renderTablePdf.ts';
-import type { DemoProjects, SeedContext } from './seedContext.ts';
+import type { FeatureSeedContext } from './seedContext.ts';
 import { TEST_LOGINS } from './testLogins.ts';
 
-type CompanySeedContext = SeedContext & DemoProjects & { company: ApiClient };
+type CompanySeedContext = FeatureSeedContext & { company: ApiClient };
 
 async function linkTeamProject(context: CompanySeedContext): Promise<void> {
   const { server, timeSource, users, teamProject, company } = context;
@@ -57,10 +50,7 @@ function issueContract(context: CompanySeedContext): Promise<string> {
 async function issuePayslip(context: CompanySeedContext, period: string): Promise<string> {
   const { timeSource, users, teamProject } = context;
   timeSource.fixedTime = createTimestamp(`${addMonths(period, 1)}-01`, '00:00');
-  const query = new URLSearchParams({ projectId: teamProject.id, ...getPeriodRange(period) });
-  const { items: entries } = await requireSuccess<Page<JournalEntry>>(
-    users.worker.get(`/journal-entries?${query}`),
-  );
+  const entries = await fetchMonthEntries(users.worker, teamProject.id, period);
   const content = createPayslipContent(teamProject, TEST_LOGINS.worker, { period, entries });
   return issueDocument(context, { type: 'payslip', period }, content);
 }
@@ -112,7 +102,7 @@ async function seedCompanyTasks(context: CompanySeedContext): Promise<void> {
 }
 
 /** Runs after the journal's seed, because the payslips add up the worker's entries. */
-export async function seedCompany(seedContext: SeedContext & DemoProjects): Promise<void> {
+export async function seedCompany(seedContext: FeatureSeedContext): Promise<void> {
   const headers = { authorization: `Bearer ${DEMO_COMPANY_API_KEY}` };
   const context = { ...seedContext, company: new ApiClient(seedContext.server.app, headers) };
   await linkTeamProject(context);

@@ -22,4 +22,4 @@ export interface DemoProjects {
   teamMembers: UserClient[];
 }
 
-export type FeatureSeed = (context: SeedContext & DemoProjects) => Promise<void>;
+export type FeatureSeedContext = SeedContext & DemoProjects;

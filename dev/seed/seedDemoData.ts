@@ -4,7 +4,7 @@ import type { ApiServer } from '@harupum/server/createServer';
 
 import type { AdjustableTimeSource } from '../api/AdjustableTimeSource.ts';
 import { signInUser } from '../api/signInUser.ts';
-import type { FeatureSeed, SeedContext } from './seedContext.ts';
+import type { SeedContext } from './seedContext.ts';
 import { seedMemberships, seedProjects } from './seedProjects.ts';
 import { TEST_LOGINS } from './testLogins.ts';
 import { seedHistory } from './seedHistory.ts';
@@ -16,7 +16,7 @@ import { seedPay } from './seedPay.ts';
 import { seedListings } from './seedListings.ts';
 
 /** One function per feature, run in this order. */
-const FEATURE_SEEDS: FeatureSeed[] = [
+const FEATURE_SEEDS = [
   seedMemberships,
   seedHistory,
   seedPay,

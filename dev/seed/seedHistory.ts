@@ -12,14 +12,17 @@ import { difference } from 'es-toolkit';
 
 import { requireSuccess } from '../api/ApiClient.ts';
 import { insertWorkDays } from './insertWorkDays.ts';
-import type { DemoProjects, SeedContext } from './seedContext.ts';
+import type { FeatureSeedContext, SeedContext } from './seedContext.ts';
 import { seedProject } from './seedProjects.ts';
 import type { TestLoginKey } from './testLogins.ts';
-import { addNotesAndExpense, createWorkDay, getSeededIndex, listWorkDates } from './workDays.ts';
+import {
+  addNotesAndExpense,
+  createWorkDay,
+  getSeededIndex,
+  listWorkDates,
+  MONDAY_TO_FRIDAY,
+} from './workDays.ts';
 
-type HistoryContext = SeedContext & DemoProjects;
-
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const SATURDAY = 6;
 const DAYS_PER_ABSENCE = 12;
 
@@ -86,7 +89,7 @@ async function seedPastProjects(context: SeedContext): Promise<void> {
 }
 
 /** The worker is with the team on weekdays and at the side job on Saturdays, until yesterday. */
-async function seedCurrentProjects(context: HistoryContext): Promise<void> {
+async function seedCurrentProjects(context: FeatureSeedContext): Promise<void> {
   const { teamProject, personalProject, today } = context;
   const yesterday = addDays(today, -1);
   const teamDates = listWorkDates(teamProject.startDate, yesterday, MONDAY_TO_FRIDAY);
@@ -96,7 +99,7 @@ async function seedCurrentProjects(context: HistoryContext): Promise<void> {
 }
 
 async function seedTeammate(
-  context: HistoryContext,
+  context: FeatureSeedContext,
   { login, clockInTimeToday }: (typeof TEAMMATES)[number],
 ): Promise<void> {
   const { users, teamProject, today, timeSource } = context;
@@ -123,7 +126,7 @@ async function seedTeammate(
 }
 
 /** Adds a year of the worker's journal, and the teammates' attendance since last month. */
-export async function seedHistory(context: HistoryContext): Promise<void> {
+export async function seedHistory(context: FeatureSeedContext): Promise<void> {
   await seedPastProjects(context);
   await Promise.all([
     seedCurrentProjects(context),

@@ -7,8 +7,9 @@ import { TRADES } from '@harupum/domain/trades';
 
 import { requireSuccess } from '../api/ApiClient.ts';
 import { signInUser, type UserClient } from '../api/signInUser.ts';
-import type { DemoProjects, SeedContext } from './seedContext.ts';
+import type { FeatureSeedContext, SeedContext } from './seedContext.ts';
 import { seedProject } from './seedProjects.ts';
+import { MONDAY_TO_FRIDAY } from './workDays.ts';
 
 type ListingTerms = Omit<ListingFields, 'projectId' | 'open'>;
 
@@ -18,7 +19,6 @@ interface DemoTeam extends ListingTerms {
   workerStatus?: 'sent' | 'declined';
 }
 
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const MONDAY_TO_SATURDAY = [...MONDAY_TO_FRIDAY, 6];
 
 const TEAM_PROJECT_TERMS: ListingTerms = {
@@ -118,7 +118,7 @@ async function seedOtherTeam(
   }
 }
 
-export async function seedListings(context: SeedContext & DemoProjects): Promise<void> {
+export async function seedListings(context: FeatureSeedContext): Promise<void> {
   const { server, timeSource, users, teamProject, today } = context;
   for (const [index, team] of OTHER_TEAMS.entries()) await seedOtherTeam(context, team, index);
 

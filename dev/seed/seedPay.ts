@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { JournalEntry } from '@harupum/domain/journalEntry';
-import type { Page } from '@harupum/domain/lists';
 import type { PaymentInput } from '@harupum/domain/payment';
 import type { PaySettings } from '@harupum/domain/paySettings';
 import { calculateSettlement, getOutstandingKrw } from '@harupum/domain/settlement';
-import { addMonths, getPeriod, getPeriodRange } from '@harupum/domain/time';
+import { addMonths, getPeriod } from '@harupum/domain/time';
 
 import { requireSuccess } from '../api/ApiClient.ts';
 import type { UserClient } from '../api/signInUser.ts';
-import type { DemoProjects, SeedContext } from './seedContext.ts';
+import { fetchMonthEntries } from './fetchMonthEntries.ts';
+import type { FeatureSeedContext } from './seedContext.ts';
 
 const ADVANCE_KRW = 1_000_000;
 
@@ -18,10 +17,7 @@ async function fetchNetPay(
   settings: PaySettings,
   period: string,
 ): Promise<number> {
-  const query = new URLSearchParams({ projectId: settings.projectId, ...getPeriodRange(period) });
-  const { items: entries } = await requireSuccess<Page<JournalEntry>>(
-    worker.get(`/journal-entries?${query}`),
-  );
+  const entries = await fetchMonthEntries(worker, settings.projectId, period);
   return getOutstandingKrw(calculateSettlement({ period, entries, payments: [], settings }));
 }
 
@@ -33,7 +29,7 @@ export async function seedPay({
   users: { worker },
   teamProject,
   today,
-}: SeedContext & DemoProjects): Promise<void> {
+}: FeatureSeedContext): Promise<void> {
   const { id: projectId, startDate, defaultWageKrw } = teamProject;
   const settings = await requireSuccess<PaySettings>(
     worker.put(`/pay-settings/${projectId}`, {

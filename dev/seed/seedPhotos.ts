@@ -1,12 +1,12 @@
 import { getEntryId, type JournalEntry } from '@harupum/domain/journalEntry';
 import type { Page } from '@harupum/domain/lists';
 import type { Project } from '@harupum/domain/project';
-import { addDays } from '@harupum/domain/time';
+import { addDays, createTimestamp } from '@harupum/domain/time';
 
 import { requireSuccess } from '../api/ApiClient.ts';
 import { postPhoto } from '../api/postPhoto.ts';
 import type { UserClient } from '../api/signInUser.ts';
-import type { FeatureSeed } from './seedContext.ts';
+import type { FeatureSeedContext } from './seedContext.ts';
 import { drawSitePicture } from './sitePictures.ts';
 
 const FEED_PHOTOS = [
@@ -58,9 +58,14 @@ async function findOrCreateEntry(
   );
 }
 
-export const seedPhotos: FeatureSeed = async ({ users, teamProject, personalProject, today }) => {
+export async function seedPhotos({
+  users,
+  teamProject,
+  personalProject,
+  today,
+}: FeatureSeedContext): Promise<void> {
   for (const { login, picture, daysAgo, time, caption } of FEED_PHOTOS) {
-    const takenAt = `${addDays(today, -daysAgo)}T${time}:00+09:00`;
+    const takenAt = createTimestamp(addDays(today, -daysAgo), time);
     const fields = { projectId: teamProject.id, caption, isIssue: picture === 'opening', takenAt };
     await requireSuccess(postPhoto(users[login], fields, await drawSitePicture(picture)));
   }
@@ -69,9 +74,9 @@ export const seedPhotos: FeatureSeed = async ({ users, teamProject, personalProj
   const fields = {
     projectId: entry.projectId,
     entryId: entry.id,
-    takenAt: `${entry.date}T16:00:00+09:00`,
+    takenAt: createTimestamp(entry.date, '16:00'),
   };
   for (const picture of JOURNAL_PICTURES) {
     await requireSuccess(postPhoto(users.worker, fields, await drawSitePicture(picture)));
   }
-};
+}

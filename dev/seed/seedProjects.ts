@@ -7,7 +7,7 @@ import { omit } from 'es-toolkit';
 
 import { requireSuccess } from '../api/ApiClient.ts';
 import type { UserClient } from '../api/signInUser.ts';
-import type { DemoProjects, SeedContext } from './seedContext.ts';
+import type { DemoProjects, FeatureSeedContext, SeedContext } from './seedContext.ts';
 
 /** Creates a project as `owner` did on the morning of its start date. */
 export async function seedProject(
@@ -54,7 +54,7 @@ export async function seedMemberships({
   users,
   teamProject,
   teamMembers,
-}: SeedContext & DemoProjects): Promise<void> {
+}: FeatureSeedContext): Promise<void> {
   const invitedAt = createTimestamp(teamProject.startDate, '06:30');
   timeSource.fixedTime = invitedAt;
   const invite = await requireSuccess<Invite>(

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, createTimestamp } from '@harupum/domain/time';
 
 import { requireSuccess } from '../api/ApiClient.ts';
-import type { FeatureSeed } from './seedContext.ts';
+import type { FeatureSeedContext } from './seedContext.ts';
 import type { TestLoginKey } from './testLogins.ts';
 
 interface DemoTask {
@@ -26,7 +26,12 @@ const DEMO_TASKS: DemoTask[] = [
   { title: '타설 전 거푸집 점검', assignee: 'leader', dayOffset: 4 },
 ];
 
-export const seedTasks: FeatureSeed = async ({ users, teamProject, today, timeSource }) => {
+export async function seedTasks({
+  users,
+  teamProject,
+  today,
+  timeSource,
+}: FeatureSeedContext): Promise<void> {
   for (const { title, assignee, dayOffset, isDone } of DEMO_TASKS) {
     const url = `/tasks/${randomUUID()}`;
     const dueDate = addDays(today, dayOffset);
@@ -37,4 +42,4 @@ export const seedTasks: FeatureSeed = async ({ users, teamProject, today, timeSo
     );
     if (isDone) await requireSuccess(users.leader.put(`${url}/status`, { status: 'done' }));
   }
-};
+}

@@ -4,7 +4,7 @@ import type { TbmContent, TbmReport } from '@harupum/domain/tbmReport';
 import { addDays, addMilliseconds, createTimestamp, MS_PER_MINUTE } from '@harupum/domain/time';
 
 import { requireSuccess } from '../api/ApiClient.ts';
-import type { FeatureSeed } from './seedContext.ts';
+import type { FeatureSeedContext } from './seedContext.ts';
 
 const DEMO_REPORTS: (TbmContent & { dayOffset: number })[] = [
   {
@@ -34,13 +34,13 @@ const DEMO_REPORTS: (TbmContent & { dayOffset: number })[] = [
 ];
 
 /** Today's report stays a draft that the worker has not confirmed, so that Home shows its card. */
-export const seedTbmReports: FeatureSeed = async ({
+export async function seedTbmReports({
   users,
   teamProject,
   teamMembers,
   today,
   timeSource,
-}) => {
+}: FeatureSeedContext): Promise<void> {
   const attendees = [users.leader, ...teamMembers];
 
   for (const { dayOffset, ...content } of DEMO_REPORTS) {
@@ -67,4 +67,4 @@ export const seedTbmReports: FeatureSeed = async ({
       await requireSuccess(attendee.put(`${url}/confirmation`, { revision }));
     }
   }
-};
+}

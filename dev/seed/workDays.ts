@@ -23,6 +23,8 @@ export interface WorkDay {
   expense?: Pick<Expense, 'category' | 'amountKrw' | 'memo'>;
 }
 
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
 const REGULAR_SHIFT = { startTime: '07:00', endTime: '17:00', source: 'tap' } as const;
 
 /** Each kind occurs about once in `DAY_KIND_COUNT` days. The remaining days are regular. */
