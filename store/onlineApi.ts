@@ -1,3 +1,4 @@
+import type { Page } from '@harupum/domain/lists';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import type { ApiClient } from '@/services/apiClient';
@@ -7,6 +8,12 @@ type ServiceCall = (apiClient: ApiClient) => Promise<unknown>;
 
 /** The `providesTags` of a query that is refetched, while it is displayed, after each sync. */
 export const REFETCH_AFTER_SYNC = ['ServerData'] as const;
+
+/** The `infiniteQueryOptions` of a list that is paged by `nextCursor`. */
+export const CURSOR_PAGING = {
+  initialPageParam: null,
+  getNextPageParam: ({ nextCursor }: Page<unknown>): string | null => nextCursor,
+};
 
 const callService: BaseQueryFn<ServiceCall> = async (serviceCall, { extra }) => {
   try {

@@ -13,7 +13,7 @@ import { TextField } from '@/components/common/form/TextField';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSignInMethodsQuery } from '@/store/session/sessionApi';
+import { useGetSignInMethodsQuery } from '@/store/session/sessionApi';
 import { selectIsSessionExpired } from '@/store/session/sessionSelectors';
 import { requestSignInCode } from '@/store/session/sessionThunks';
 import { formatIdentifier } from '@/utils/formatIdentifier';
@@ -36,7 +36,7 @@ export function IdentifierStep({ initialIdentifier, onCodeSent }: IdentifierStep
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   // Both methods are offered until the server responds.
-  const isPhoneAvailable = useSignInMethodsQuery().data?.methods.includes('phone') ?? true;
+  const isPhoneAvailable = useGetSignInMethodsQuery().data?.methods.includes('phone') ?? true;
   const [selectedMethod, setSelectedMethod] = useState(getSignInMethod(initialIdentifier));
   const method = isPhoneAvailable ? selectedMethod : 'email';
 

@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { Refresh } from '@/hooks/useSyncRefresh';
 import { selectAccount } from '@/store/account/accountSelectors';
-import { usePhotoFeedInfiniteQuery } from '@/store/photos/photoApi';
+import { useGetPhotoFeedInfiniteQuery } from '@/store/photos/photoApi';
 import { selectFeedUploads } from '@/store/photos/photoSelectors';
 
 export type FeedPhoto = Pick<
@@ -27,7 +27,7 @@ interface Feed {
 export function useFeedPhotos(projectId: string, issuesOnly: boolean): Feed {
   const account = useAppSelector(selectAccount);
   const uploads = useAppSelector((state) => selectFeedUploads(state, projectId));
-  const query = usePhotoFeedInfiniteQuery({ projectId, isIssue: issuesOnly ? true : undefined });
+  const query = useGetPhotoFeedInfiniteQuery({ projectId, isIssue: issuesOnly ? true : undefined });
   const [onRefresh, isRefreshing] = useAction(async () => query.refetch());
 
   // RTK Query ignores `fetchNextPage` during a refetch, so a request is kept until it is fulfilled.

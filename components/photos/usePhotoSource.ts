@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { getPhotoFile, getServerUrl } from '@/store/photos/photoFiles';
+import { getServerUrl } from '@/store/getServerUrl';
+import { getPhotoFile } from '@/store/photos/photoFiles';
 import { selectUpload } from '@/store/photos/photoSelectors';
 
 /** Returns the file on the phone while there is one, and the server's file otherwise. */

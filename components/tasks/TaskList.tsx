@@ -11,7 +11,7 @@ import { TaskCard } from '@/components/tasks/TaskCard';
 import { TaskProgress, type TaskGroup } from '@/components/tasks/TaskProgress';
 import { spacing } from '@/constants/theme';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
-import { useTaskHistoryInfiniteQuery } from '@/store/teamHistoryApi';
+import { useGetTaskHistoryInfiniteQuery } from '@/store/tasks/taskApi';
 
 /** A group is displayed as the header of the tasks that follow it. */
 type TaskListItem = Task | TaskGroup;
@@ -48,7 +48,7 @@ export function TaskList({
   const { t } = useTranslation('tasks');
   const refresh = useSyncRefresh();
   const [isHistoryRequested, setIsHistoryRequested] = useState(false);
-  const history = useTaskHistoryInfiniteQuery(
+  const history = useGetTaskHistoryInfiniteQuery(
     { projectId: project.id, source },
     { skip: !hasHistory || !isHistoryRequested },
   );

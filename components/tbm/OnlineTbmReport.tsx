@@ -9,12 +9,12 @@ import { TbmReportView } from '@/components/tbm/TbmReportView';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { isPermanentError } from '@/services/apiErrors';
 import { selectProject } from '@/store/projects/projectSelectors';
-import { useTbmReportQuery } from '@/store/teamHistoryApi';
+import { useGetTbmReportQuery } from '@/store/tbm/tbmApi';
 
 /** A report that the phone does not hold: an old one, or one that a push message announced. */
 export function OnlineTbmReport({ id }: { id: string }) {
   const { t } = useTranslation(['tbm', 'common']);
-  const { currentData: report, error, isFetching, refetch } = useTbmReportQuery(id);
+  const { currentData: report, error, isFetching, refetch } = useGetTbmReportQuery(id);
   const project = useAppSelector((state) => report && selectProject(state, report.projectId));
 
   if (isPermanentError(error)) {

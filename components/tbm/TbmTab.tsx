@@ -15,8 +15,8 @@ import { TbmReportCard } from '@/components/tbm/TbmReportCard';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { useGetTbmHistoryInfiniteQuery } from '@/store/tbm/tbmApi';
 import { selectProjectTbmReports } from '@/store/tbm/tbmSelectors';
-import { useTbmHistoryInfiniteQuery } from '@/store/teamHistoryApi';
 
 export function TbmTab({ project }: { project: Project }) {
   const { t } = useTranslation('tbm');
@@ -25,7 +25,7 @@ export function TbmTab({ project }: { project: Project }) {
   const refreshAction = useRefreshAction();
   const recentReports = useAppSelector((state) => selectProjectTbmReports(state, project.id));
   const [isHistoryRequested, setIsHistoryRequested] = useState(false);
-  const history = useTbmHistoryInfiniteQuery(project.id, { skip: !isHistoryRequested });
+  const history = useGetTbmHistoryInfiniteQuery(project.id, { skip: !isHistoryRequested });
 
   const olderReports = history.currentData?.pages.flatMap((page) => page.items) ?? [];
   const reports = uniqBy([...recentReports, ...olderReports], ({ id }) => id);

@@ -2,17 +2,21 @@ import type { Page } from '@harupum/domain/lists';
 import type { Photo, PhotoFeedQuery } from '@harupum/domain/photo';
 
 import { fetchFeedPhotos } from '@/services/photoService';
-import { onlineApi, REFETCH_AFTER_SYNC } from '@/store/onlineApi';
+import { CURSOR_PAGING, onlineApi, REFETCH_AFTER_SYNC } from '@/store/onlineApi';
 
-export const { usePhotoFeedInfiniteQuery } = onlineApi.injectEndpoints({
+const photoApi = onlineApi.injectEndpoints({
   endpoints: (builder) => ({
-    photoFeed: builder.infiniteQuery<Page<Photo>, Omit<PhotoFeedQuery, 'cursor'>, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
-      query:
-        ({ queryArg, pageParam }) =>
-        (apiClient) =>
-          fetchFeedPhotos(apiClient, { ...queryArg, cursor: pageParam ?? undefined }),
-      providesTags: REFETCH_AFTER_SYNC,
-    }),
+    getPhotoFeed: builder.infiniteQuery<Page<Photo>, Omit<PhotoFeedQuery, 'cursor'>, string | null>(
+      {
+        infiniteQueryOptions: CURSOR_PAGING,
+        query:
+          ({ queryArg, pageParam }) =>
+          (apiClient) =>
+            fetchFeedPhotos(apiClient, { ...queryArg, cursor: pageParam ?? undefined }),
+        providesTags: REFETCH_AFTER_SYNC,
+      },
+    ),
   }),
 });
+
+export const { useGetPhotoFeedInfiniteQuery } = photoApi;

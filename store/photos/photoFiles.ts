@@ -33,8 +33,3 @@ export function discardPickedPhotos(photoIds: string[]): AppThunk {
     await Promise.all(pickedIds.map((id) => fileStore.deleteFile(getPhotoFile(userId, id))));
   };
 }
-
-/** Returns the absolute URL of `path`. It changes no state, so a render may dispatch it. */
-export function getServerUrl(path: string): AppThunk<string> {
-  return (_dispatch, _getState, { apiClient }) => apiClient.getUrl(path);
-}

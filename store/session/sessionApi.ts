@@ -3,10 +3,12 @@ import type { SignInMethod } from '@harupum/domain/auth';
 import { fetchSignInMethods } from '@/services/authService';
 import { onlineApi } from '@/store/onlineApi';
 
-export const { useSignInMethodsQuery } = onlineApi.injectEndpoints({
+const sessionApi = onlineApi.injectEndpoints({
   endpoints: (builder) => ({
-    signInMethods: builder.query<{ methods: SignInMethod[] }, void>({
+    getSignInMethods: builder.query<{ methods: SignInMethod[] }, void>({
       query: () => fetchSignInMethods,
     }),
   }),
 });
+
+export const { useGetSignInMethodsQuery } = sessionApi;

@@ -4,12 +4,12 @@ import { fetchInvitePreview, fetchInvites } from '@/services/inviteService';
 import { onlineApi, REFETCH_AFTER_SYNC } from '@/store/onlineApi';
 
 const inviteApi = onlineApi.injectEndpoints({
-  endpoints: (build) => ({
+  endpoints: (builder) => ({
     // Not refetched after a sync, because each failed look-up counts towards a rate limit.
-    getInvitePreview: build.query<InvitePreview, string>({
+    getInvitePreview: builder.query<InvitePreview, string>({
       query: (code) => (apiClient) => fetchInvitePreview(apiClient, code),
     }),
-    getInvites: build.query<InviteSummary[], string>({
+    getInvites: builder.query<InviteSummary[], string>({
       query: (projectId) => (apiClient) => fetchInvites(apiClient, projectId),
       providesTags: REFETCH_AFTER_SYNC,
     }),
