@@ -6,7 +6,7 @@ import {
 
 import { noContentSchema, type ApiClient } from '@/services/apiClient';
 
-/** Resolves with null when the attendance was deleted. */
+/** Resolves to null when the attendance was deleted. */
 export function putAttendance(
   apiClient: ApiClient,
   id: string,

@@ -6,7 +6,7 @@ import {
 
 import { noContentSchema, type ApiClient } from '@/services/apiClient';
 
-/** Resolves with null when the server has applied the request before. */
+/** Resolves to null when the server has applied the request before. */
 export function putJournalEntry(
   apiClient: ApiClient,
   id: string,

@@ -10,8 +10,8 @@ import type { ApiClient } from '@/services/apiClient';
 
 const listingPageSchema = createPageSchema(listingSchema);
 
-export function fetchListings(apiClient: ApiClient, params: ListingQuery): Promise<Page<Listing>> {
-  return apiClient.request(listingPageSchema, { method: 'GET', url: '/listings', params });
+export function fetchListings(apiClient: ApiClient, query: ListingQuery): Promise<Page<Listing>> {
+  return apiClient.request(listingPageSchema, { method: 'GET', url: '/listings', params: query });
 }
 
 export async function fetchProjectListing(
@@ -29,6 +29,10 @@ export function fetchListing(apiClient: ApiClient, id: string): Promise<Listing>
   });
 }
 
-export function putListing(apiClient: ApiClient, id: string, data: ListingInput): Promise<Listing> {
-  return apiClient.request(listingSchema, { method: 'PUT', url: `/listings/${id}`, data });
+export function putListing(
+  apiClient: ApiClient,
+  id: string,
+  input: ListingInput,
+): Promise<Listing> {
+  return apiClient.request(listingSchema, { method: 'PUT', url: `/listings/${id}`, data: input });
 }

@@ -19,7 +19,7 @@ interface PhotoTransfer extends Pick<UploadRequest, 'token' | 'onProgress'> {
   file: StoredFile;
 }
 
-/** Resolves with null when the photo was deleted. Rejects with an ApiError or a ConnectionError. */
+/** Resolves to null when the photo was deleted. Rejects with an ApiError or a ConnectionError. */
 export async function postPhoto(
   apiClient: ApiClient,
   { id, projectId, entryId, caption, isIssue, takenAt }: PhotoInput,
@@ -51,15 +51,12 @@ export async function postPhoto(
   return parseResponse(photoSchema.nullable(), { status, data: json ?? body });
 }
 
-export function fetchFeedPhotos(
-  apiClient: ApiClient,
-  params: PhotoFeedQuery,
-): Promise<Page<Photo>> {
-  return apiClient.request(photoPageSchema, { method: 'GET', url: '/photos', params });
+export function fetchFeedPhotos(apiClient: ApiClient, query: PhotoFeedQuery): Promise<Page<Photo>> {
+  return apiClient.request(photoPageSchema, { method: 'GET', url: '/photos', params: query });
 }
 
-export function patchPhoto(apiClient: ApiClient, id: string, data: PhotoDetails): Promise<Photo> {
-  return apiClient.request(photoSchema, { method: 'PATCH', url: `/photos/${id}`, data });
+export function patchPhoto(apiClient: ApiClient, id: string, input: PhotoDetails): Promise<Photo> {
+  return apiClient.request(photoSchema, { method: 'PATCH', url: `/photos/${id}`, data: input });
 }
 
 export function deletePhoto(apiClient: ApiClient, id: string): Promise<null> {

@@ -7,7 +7,7 @@ export function fetchProjects(apiClient: ApiClient): Promise<Project[]> {
   return fetchAllPages(apiClient, projectSchema, '/projects');
 }
 
-/** Resolves with null when the project was deleted. */
+/** Resolves to null when the project was deleted. */
 export function putProject(
   apiClient: ApiClient,
   id: string,

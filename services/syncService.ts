@@ -6,7 +6,7 @@ function fetchSyncPage(apiClient: ApiClient, cursor: string | null): Promise<Syn
   return apiClient.request(syncPageSchema, { method: 'GET', url: '/sync', params: { cursor } });
 }
 
-/** Resolves with every page after `cursor`, and the cursor of the last one. */
+/** Resolves to every page after `cursor`, and the cursor of the last one. */
 export async function fetchSyncPages(
   apiClient: ApiClient,
   cursor: string | null,

@@ -49,7 +49,7 @@ export function autoCloseDueAttendances(): AppThunk {
   };
 }
 
-/** Stores the tap and resolves with the attendance's id. `recordClockInPosition` follows it. */
+/** Stores the tap and resolves to the attendance's id. `recordClockInPosition` follows it. */
 export function clockIn(projectId: string): AppThunk<Promise<string>> {
   return async (dispatch, getState, { deviceServices, timeSource }) => {
     const clockInAt = timeSource.now().toISOString();

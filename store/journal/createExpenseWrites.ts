@@ -1,13 +1,10 @@
 import type { Expense } from '@harupum/domain/expense';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, isEmptyObject } from 'es-toolkit';
 
 import type { DayEdit } from '@/store/journal/dayEdit';
+import { createDeleteExpenseMutation } from '@/store/journal/expenseMutations';
 import type { Mutation } from '@/store/sync/mutations';
 import { getChangedFields } from '@/utils/getChangedFields';
-
-export function createDeleteExpenseMutation({ id, projectId, date }: Expense): Mutation {
-  return { type: 'deleteExpense', payload: { id, dayKey: { projectId, date } } };
-}
 
 export function createExpenseWrites(originals: Expense[], edit: DayEdit): Mutation[] {
   const dayKey = { projectId: edit.projectId, date: edit.date };
@@ -17,8 +14,7 @@ export function createExpenseWrites(originals: Expense[], edit: DayEdit): Mutati
     const input = original
       ? getChangedFields(original, fields)
       : { ...dayKey, ...fields, initialWageKrw: edit.wageKrw };
-    const isChanged = Object.keys(input).length > 0;
-    return isChanged ? [{ type: 'saveExpense', payload: { id, dayKey, input } }] : [];
+    return isEmptyObject(input) ? [] : [{ type: 'saveExpense', payload: { id, dayKey, input } }];
   });
   // Deletions come first, so that replacing an expense of a full entry stays within the limit.
   return [...removedExpenses.map(createDeleteExpenseMutation), ...saves];

@@ -1,8 +1,8 @@
 import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
-import { createDeleteExpenseMutation } from '@/store/journal/createExpenseWrites';
 import type { DaySnapshot } from '@/store/journal/dayEdit';
+import { createDeleteExpenseMutation } from '@/store/journal/expenseMutations';
 import { createDeleteEntryMutation } from '@/store/journal/journalMutations';
-import { createDeletePhotoMutations } from '@/store/photos/entryPhotos';
+import { createDeletePhotoMutations } from '@/store/photos/photoMutations';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';
 

@@ -41,11 +41,9 @@ export function discardEntryDraft(draft: EntryDraft): AppThunk {
 /** Resolves to the stored drafts, after discarding those whose project is deleted. */
 export function loadEntryDrafts(): AppThunk<Promise<EntryDraft[]>> {
   return async (dispatch, getState, dependencies) => {
+    const storage = getUserStorage(getState(), dependencies);
     const drafts: EntryDraft[] = [];
-    for (const draft of await getUserStorage(
-      getState(),
-      dependencies,
-    ).entryDrafts.readAllValues()) {
+    for (const draft of await storage.entryDrafts.readAllValues()) {
       if (selectProject(getState(), draft.values.projectId)) drafts.push(draft);
       else await dispatch(discardEntryDraft(draft));
     }

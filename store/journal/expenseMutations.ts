@@ -1,14 +1,19 @@
-import { expenseFieldsSchema, type ExpenseInput } from '@harupum/domain/expense';
+import { expenseFieldsSchema, type Expense, type ExpenseInput } from '@harupum/domain/expense';
 
 import { deleteExpense, putExpense } from '@/services/expenseService';
 import { pruneEntry, upsertEntry, type DayKey } from '@/store/journal/dayRecords';
 import { findRecord, putRecord, removeRecord } from '@/store/sync/monthRecords';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
+import type { Mutation } from '@/store/sync/mutations';
 
 /** `dayKey` is not sent, so that an edit follows an expense whose entry another phone has moved. */
 export interface ExpensePayloads {
   saveExpense: { id: string; dayKey: DayKey; input: ExpenseInput };
   deleteExpense: { id: string; dayKey: DayKey };
+}
+
+export function createDeleteExpenseMutation({ id, projectId, date }: Expense): Mutation {
+  return { type: 'deleteExpense', payload: { id, dayKey: { projectId, date } } };
 }
 
 export const expenseMutations: MutationHandlers<ExpensePayloads> = {

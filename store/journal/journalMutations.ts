@@ -8,12 +8,11 @@ import {
 
 import { deleteJournalEntry, putJournalEntry } from '@/services/journalEntryService';
 import { getDayRecords, pruneEntry, upsertEntry, type DayKey } from '@/store/journal/dayRecords';
-import { expenseMutations, type ExpensePayloads } from '@/store/journal/expenseMutations';
 import { putRecord } from '@/store/sync/monthRecords';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
 import type { Mutation } from '@/store/sync/mutations';
 
-export interface JournalPayloads extends ExpensePayloads {
+export interface JournalPayloads {
   saveEntry: { id: string; input: JournalEntryInput };
   deleteEntry: { id: string; dayKey: DayKey };
 }
@@ -24,7 +23,6 @@ export function createDeleteEntryMutation(key: EntryKey): Mutation {
 }
 
 export const journalMutations: MutationHandlers<JournalPayloads> = {
-  ...expenseMutations,
   saveEntry: {
     applyChange(records, { input }, { userId }) {
       const entry = upsertEntry(records, { ...input, userId }, input.initialWageKrw);

@@ -11,7 +11,7 @@ import {
   type DayRecords,
 } from '@/store/journal/dayRecords';
 import type { Mutation } from '@/store/sync/mutations';
-import { selectMonth, selectPendingItems } from '@/store/sync/syncSelectors';
+import { selectHasPendingMutation, selectMonth } from '@/store/sync/syncSelectors';
 import type { RootState } from '@/store/types';
 
 function selectProjectIdArgument(
@@ -81,7 +81,8 @@ function getMutationDayKey(mutation: Mutation): DayKey | null {
 
 /** Returns true while a write to the day has not reached the server. */
 export function selectIsDayPending(state: RootState, { projectId, date }: DayKey): boolean {
-  return selectPendingItems(state)
-    .flatMap((item) => item.mutations.map(getMutationDayKey))
-    .some((dayKey) => dayKey?.projectId === projectId && dayKey.date === date);
+  return selectHasPendingMutation(state, (mutation) => {
+    const dayKey = getMutationDayKey(mutation);
+    return dayKey?.projectId === projectId && dayKey.date === date;
+  });
 }

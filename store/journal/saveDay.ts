@@ -1,7 +1,7 @@
 import type { Attendance } from '@harupum/domain/attendance';
 import type { EntryChanges, JournalEntry } from '@harupum/domain/journalEntry';
 import { findJournalDateViolation } from '@harupum/domain/project';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, isEmptyObject } from 'es-toolkit';
 
 import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
 import { createSaveAttendanceMutation } from '@/store/attendance/attendanceThunks';
@@ -58,7 +58,7 @@ function createEntryWrites(
     changes.workUnits = workUnits;
   if (wageKrw !== originalWageKrw) changes.wageKrw = wageKrw;
   if (notes !== (original?.notes ?? '')) changes.notes = notes;
-  return Object.keys(changes).length > 0 ? [createSaveEntryMutation(state, edit, changes)] : [];
+  return isEmptyObject(changes) ? [] : [createSaveEntryMutation(state, edit, changes)];
 }
 
 function createAttendanceDeletions(

@@ -15,9 +15,9 @@ import { orderBy } from 'es-toolkit';
 
 import type { MonthRecords } from '@/store/sync/records';
 import {
+  selectHasPendingMutation,
   selectMonth,
   selectMonths,
-  selectPendingItems,
   selectRecords,
 } from '@/store/sync/syncSelectors';
 import type { RootState } from '@/store/types';
@@ -77,9 +77,10 @@ export function selectSettlement(state: RootState, period: string, projectId: st
 }
 
 export function selectIsPaymentPending(state: RootState, paymentId: string): boolean {
-  return selectPendingItems(state)
-    .flatMap((item) => item.mutations)
-    .some(({ type, payload }) => type === 'savePayment' && payload.payment.id === paymentId);
+  return selectHasPendingMutation(
+    state,
+    ({ type, payload }) => type === 'savePayment' && payload.payment.id === paymentId,
+  );
 }
 
 export const selectProjectIdsWithPayments = createSelector(

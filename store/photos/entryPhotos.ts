@@ -5,6 +5,7 @@ import { difference } from 'es-toolkit';
 import type { DayKey } from '@/store/journal/dayRecords';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { getPhotoFile } from '@/store/photos/photoFiles';
+import { createDeletePhotoMutations } from '@/store/photos/photoMutations';
 import { selectUpload } from '@/store/photos/photoSelectors';
 import { addUpload } from '@/store/photos/uploadStorage';
 import { requireUserId } from '@/store/session/sessionSelectors';
@@ -15,16 +16,6 @@ interface PhotosEdit extends DayKey {
   wageKrw: number;
   /** Saved, unsent and newly imported photos. */
   photoIds: string[];
-}
-
-export function createDeletePhotoMutations(
-  photoIds: string[],
-  { projectId, date }: DayKey,
-): Mutation[] {
-  return photoIds.map((id) => ({
-    type: 'deletePhoto',
-    payload: { id, dayKey: { projectId, date } },
-  }));
 }
 
 /** These must end their queue item: an earlier deletion can remove the entry that an upload needs. */

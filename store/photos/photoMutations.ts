@@ -3,6 +3,7 @@ import { without } from 'es-toolkit';
 import { deletePhoto } from '@/services/photoService';
 import { getDayRecords, pruneEntry, type DayKey } from '@/store/journal/dayRecords';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
+import type { Mutation } from '@/store/sync/mutations';
 
 export interface PhotoPayloads {
   /**
@@ -10,6 +11,16 @@ export interface PhotoPayloads {
    * `dayKey` is null for a feed photo.
    */
   deletePhoto: { id: string; dayKey: DayKey | null };
+}
+
+export function createDeletePhotoMutations(
+  photoIds: string[],
+  { projectId, date }: DayKey,
+): Mutation[] {
+  return photoIds.map((id) => ({
+    type: 'deletePhoto',
+    payload: { id, dayKey: { projectId, date } },
+  }));
 }
 
 export const photoMutations: MutationHandlers<PhotoPayloads> = {

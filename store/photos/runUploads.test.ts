@@ -2,12 +2,9 @@ import { getPhotoFilePath } from '@harupum/domain/photo';
 
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { saveEntry } from '@/store/journal/journalThunks';
-import {
-  createDeletePhotoMutations,
-  createPhotoWrites,
-  queueEntryPhotos,
-} from '@/store/photos/entryPhotos';
+import { createPhotoWrites, queueEntryPhotos } from '@/store/photos/entryPhotos';
 import { discardPickedPhotos, importPhoto } from '@/store/photos/photoFiles';
+import { createDeletePhotoMutations } from '@/store/photos/photoMutations';
 import {
   selectEntryPhotoIds,
   selectFailedUploads,

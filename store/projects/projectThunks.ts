@@ -1,4 +1,5 @@
 import type { Project, ProjectInput } from '@harupum/domain/project';
+import { isEmptyObject } from 'es-toolkit';
 
 import { deleteProject } from '@/services/projectService';
 import { getProjectChanges } from '@/store/projects/getProjectChanges';
@@ -15,7 +16,7 @@ export function saveProject(id: string, input: ProjectInput): AppThunk {
 export function saveProjectEdits(original: Project, edited: ProjectInput): AppThunk {
   return async (dispatch) => {
     const changes = getProjectChanges(original, edited);
-    if (Object.keys(changes).length > 0) await dispatch(saveProject(original.id, changes));
+    if (!isEmptyObject(changes)) await dispatch(saveProject(original.id, changes));
   };
 }
 

@@ -4,6 +4,7 @@ import {
   attendanceMutations,
   type AttendancePayloads,
 } from '@/store/attendance/attendanceMutations';
+import { expenseMutations, type ExpensePayloads } from '@/store/journal/expenseMutations';
 import { journalMutations, type JournalPayloads } from '@/store/journal/journalMutations';
 import { projectMutations, type ProjectPayloads } from '@/store/projects/projectMutations';
 import type { MutationContext, MutationHandlers } from '@/store/sync/mutationHandlers';
@@ -18,6 +19,7 @@ import { paymentMutations, type PaymentPayloads } from '@/store/pay/paymentMutat
 export type MutationPayloads = AccountPayloads &
   AttendancePayloads &
   JournalPayloads &
+  ExpensePayloads &
   ProjectPayloads &
   DocumentPayloads &
   TaskPayloads &
@@ -29,6 +31,7 @@ const handlers: MutationHandlers<MutationPayloads> = {
   ...accountMutations,
   ...attendanceMutations,
   ...journalMutations,
+  ...expenseMutations,
   ...projectMutations,
   ...documentMutations,
   ...taskMutations,

@@ -5,8 +5,8 @@ import { projectFieldsSchema } from '@harupum/domain/project';
 import { isEqual, omit, pick, sortBy } from 'es-toolkit';
 
 import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
-import { createDeleteExpenseMutation } from '@/store/journal/createExpenseWrites';
 import { getManualWorkUnits } from '@/store/journal/dayEdit';
+import { createDeleteExpenseMutation } from '@/store/journal/expenseMutations';
 import { createDeleteEntryMutation } from '@/store/journal/journalMutations';
 import type { QueueItemContent } from '@/store/sync/appendQueueItems';
 import type { Mutation } from '@/store/sync/mutations';

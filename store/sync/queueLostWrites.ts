@@ -17,7 +17,7 @@ function listRecordIds(page: SyncPage): string[] {
 }
 
 /**
- * Queues what a restored server has lost and this phone still has. Resolves with the server's
+ * Queues what a restored server has lost and this phone still has. Resolves to the server's
  * records and cursor, which can then replace the confirmed ones.
  */
 export function queueLostWrites(): AppThunk<Promise<{ records: Records; cursor: string }>> {

@@ -21,7 +21,7 @@ function addIdempotencyKey(apiClient: ApiClient, key: string): ApiClient {
   };
 }
 
-/** Resolves with the server's rejection, or null on success. Rejects when a retry may succeed. */
+/** Resolves to the server's rejection, or null on success. Rejects when a retry may succeed. */
 async function sendItem(apiClient: ApiClient, item: QueueItem): Promise<ErrorBody | null> {
   try {
     for (const [index, mutation] of item.mutations.entries()) {

@@ -2,7 +2,7 @@ import { createNextState, createSelector, lruMemoize, weakMapMemoize } from '@re
 
 import { selectUserId } from '@/store/session/sessionSelectors';
 import { createEmptyMonth } from '@/store/sync/monthRecords';
-import { applyMutation } from '@/store/sync/mutations';
+import { applyMutation, type Mutation } from '@/store/sync/mutations';
 import type { FailedItem, QueueItem } from '@/store/sync/queueSlice';
 import type { MonthRecords, Records } from '@/store/sync/records';
 import type { RootState } from '@/store/types';
@@ -44,6 +44,13 @@ export const selectPendingItems = createSelector(
   // The default cache would keep one array for each item that a replay sends.
   { memoize: lruMemoize },
 );
+
+export function selectHasPendingMutation(
+  state: RootState,
+  predicate: (mutation: Mutation) => boolean,
+): boolean {
+  return selectPendingItems(state).some(({ mutations }) => mutations.some(predicate));
+}
 
 export function selectPendingCount(state: RootState): number {
   return selectPendingItems(state).length;

@@ -5,7 +5,7 @@ import { sortBy } from 'es-toolkit';
 
 import { selectActiveProjects, selectProjects } from '@/store/projects/projectSelectors';
 import { selectUserId } from '@/store/session/sessionSelectors';
-import { selectPendingItems, selectRecords } from '@/store/sync/syncSelectors';
+import { selectHasPendingMutation, selectRecords } from '@/store/sync/syncSelectors';
 import type { RootState } from '@/store/types';
 
 /** The order ignores the status, so that a task does not move when it is marked done. */
@@ -39,7 +39,8 @@ export const selectOwnTodayTasks = createSelector(
 );
 
 export function selectIsTaskPending(state: RootState, id: string): boolean {
-  return selectPendingItems(state)
-    .flatMap(({ mutations }) => mutations)
-    .some(({ type, payload }) => type === 'saveTaskStatus' && payload.id === id);
+  return selectHasPendingMutation(
+    state,
+    ({ type, payload }) => type === 'saveTaskStatus' && payload.id === id,
+  );
 }

@@ -5,7 +5,7 @@ import { orderBy } from 'es-toolkit';
 
 import { selectActiveProjects } from '@/store/projects/projectSelectors';
 import { selectUserId } from '@/store/session/sessionSelectors';
-import { selectPendingItems, selectRecords } from '@/store/sync/syncSelectors';
+import { selectHasPendingMutation, selectRecords } from '@/store/sync/syncSelectors';
 import type { RootState } from '@/store/types';
 
 const selectTbmReports = createSelector(
@@ -36,10 +36,9 @@ export const selectUnconfirmedTbmReports = createSelector(
 );
 
 export function selectIsTbmReportPending(state: RootState, id: string): boolean {
-  return selectPendingItems(state)
-    .flatMap(({ mutations }) => mutations)
-    .some(
-      ({ type, payload }) =>
-        (type === 'saveTbmReport' || type === 'confirmTbmReport') && payload.id === id,
-    );
+  return selectHasPendingMutation(
+    state,
+    ({ type, payload }) =>
+      (type === 'saveTbmReport' || type === 'confirmTbmReport') && payload.id === id,
+  );
 }
