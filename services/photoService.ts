@@ -45,8 +45,9 @@ export async function postPhoto(
     });
 
   // A reverse proxy refuses a large body with its own page, and would refuse every retry.
-  if (status === 413)
+  if (status === 413) {
     throw new ApiError(status, { code: 'photo_too_large', message: 'POST /photos got status 413' });
+  }
   const [, json] = attempt((): unknown => JSON.parse(body));
   return parseResponse(photoSchema.nullable(), { status, data: json ?? body });
 }

@@ -1,13 +1,13 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { onlineApi } from '@/store/onlineApi';
+import { uploadsSlice } from '@/store/photos/uploadsSlice';
 import { preferencesSlice } from '@/store/preferences/preferencesSlice';
 import { sessionCleared } from '@/store/session/sessionActions';
 import { sessionSlice } from '@/store/session/sessionSlice';
 import { confirmedRecordsSlice } from '@/store/sync/confirmedRecordsSlice';
 import { queueSlice } from '@/store/sync/queueSlice';
 import { syncSlice } from '@/store/sync/syncSlice';
-import { uploadsSlice } from '@/store/photos/uploadsSlice';
 
 const combinedReducer = combineSlices(
   sessionSlice,

@@ -10,8 +10,9 @@ export async function waitUntil(
 ): Promise<void> {
   const deadline = Date.now() + timeoutMs;
   while (!(await isConditionMet())) {
-    if (Date.now() > deadline)
+    if (Date.now() > deadline) {
       throw new Error(`isConditionMet is still false after ${timeoutMs} ms: ${isConditionMet}`);
+    }
     await sleep(POLL_INTERVAL_MS);
   }
 }

@@ -4,16 +4,16 @@ import type { ApiServer } from '@harupum/server/createServer';
 
 import type { AdjustableTimeSource } from '../api/AdjustableTimeSource.ts';
 import { signInUser } from '../api/signInUser.ts';
+import { seedCompany } from './seedCompany.ts';
 import type { SeedContext } from './seedContext.ts';
-import { seedMemberships, seedProjects } from './seedProjects.ts';
-import { TEST_LOGINS } from './testLogins.ts';
 import { seedHistory } from './seedHistory.ts';
+import { seedListings } from './seedListings.ts';
+import { seedPay } from './seedPay.ts';
+import { seedPhotos } from './seedPhotos.ts';
+import { seedMemberships, seedProjects } from './seedProjects.ts';
 import { seedTasks } from './seedTasks.ts';
 import { seedTbmReports } from './seedTbmReports.ts';
-import { seedPhotos } from './seedPhotos.ts';
-import { seedCompany } from './seedCompany.ts';
-import { seedPay } from './seedPay.ts';
-import { seedListings } from './seedListings.ts';
+import { TEST_LOGINS } from './testLogins.ts';
 
 /** One function per feature, run in this order. */
 const FEATURE_SEEDS = [

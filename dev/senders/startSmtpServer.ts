@@ -15,8 +15,9 @@ export async function startSmtpServer(
     disableReverseLookup: true,
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject, text = '' }) => {
-        for (const { address } of session.envelope.rcptTo)
+        for (const { address } of session.envelope.rcptTo) {
           outbox.add({ to: address, subject, text });
+        }
         callback();
       }, callback);
     },

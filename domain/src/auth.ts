@@ -24,8 +24,9 @@ const emailSchema = z.email().toLowerCase();
 function normalizeIdentifier(text: string): string | undefined {
   if (getSignInMethod(text) === 'email') return emailSchema.safeParse(text).data;
   const phoneNumber = parsePhoneNumberFromString(text, 'KR');
-  if (!phoneNumber?.isValid() || SHORT_010_NUMBER_PATTERN.test(phoneNumber.number))
+  if (!phoneNumber?.isValid() || SHORT_010_NUMBER_PATTERN.test(phoneNumber.number)) {
     return undefined;
+  }
   return phoneNumber.number;
 }
 

@@ -17,8 +17,8 @@ import {
   createTeam,
   signUpUser,
 } from '../../test/server/httpFixtures.ts';
-import { spawnServer, startServer } from '../../test/server/spawnServer.ts';
 import { isPushQueueDrained, startPushGateway } from '../../test/server/pushGateway.ts';
+import { spawnServer, startServer } from '../../test/server/spawnServer.ts';
 import { generateTestDatabaseUrl } from '../../test/server/startTestServer.ts';
 import { TestSocket } from '../../test/server/TestSocket.ts';
 import { waitUntil } from '../../test/waitUntil.ts';

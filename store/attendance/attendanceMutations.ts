@@ -39,8 +39,9 @@ export const attendanceMutations: MutationHandlers<AttendancePayloads> = {
         pruneEntry(records, getAttendanceDayKey(stored));
       }
       putRecord(records, 'attendances', { ...merged, id, userId, insideFence });
-      if (merged.clockOutAt !== null)
+      if (merged.clockOutAt !== null) {
         upsertEntry(records, { ...dayKey, userId }, input.initialWageKrw);
+      }
     },
     sendRequest: (apiClient, { id, input }) => putAttendance(apiClient, id, input),
   },

@@ -5,6 +5,7 @@ import { differenceBy, isEmptyObject } from 'es-toolkit';
 
 import { createDeleteAttendanceMutation } from '@/store/attendance/attendanceMutations';
 import { createSaveAttendanceMutation } from '@/store/attendance/attendanceThunks';
+import { createExpenseWrites } from '@/store/journal/createExpenseWrites';
 import {
   findUnchangedAttendance,
   getManualWorkUnits,
@@ -13,16 +14,15 @@ import {
   type DayEdit,
   type DaySnapshot,
 } from '@/store/journal/dayEdit';
-import { createExpenseWrites } from '@/store/journal/createExpenseWrites';
-import { moveEntry } from '@/store/journal/moveEntry';
-import { createPhotoWrites, queueEntryPhotos } from '@/store/photos/entryPhotos';
-import { findRecord } from '@/store/sync/monthRecords';
-import { selectRecords } from '@/store/sync/syncSelectors';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { createSaveEntryMutation } from '@/store/journal/journalThunks';
+import { moveEntry } from '@/store/journal/moveEntry';
+import { createPhotoWrites, queueEntryPhotos } from '@/store/photos/entryPhotos';
 import { selectInitialWage, selectProject } from '@/store/projects/projectSelectors';
+import { findRecord } from '@/store/sync/monthRecords';
 import type { Mutation } from '@/store/sync/mutations';
 import { enqueueMutations } from '@/store/sync/queueThunks';
+import { selectRecords } from '@/store/sync/syncSelectors';
 import type { AppThunk, RootState } from '@/store/types';
 
 function createAttendanceWrites(
@@ -54,8 +54,9 @@ function createEntryWrites(
   const workUnits = resolveManualWorkUnits(edit, selectDayRecords(state, projectId, date));
   const originalWageKrw = original?.wageKrw ?? selectInitialWage(state, projectId);
   const changes: EntryChanges = {};
-  if (workUnits !== null && workUnits !== getManualWorkUnits(original))
+  if (workUnits !== null && workUnits !== getManualWorkUnits(original)) {
     changes.workUnits = workUnits;
+  }
   if (wageKrw !== originalWageKrw) changes.wageKrw = wageKrw;
   if (notes !== (original?.notes ?? '')) changes.notes = notes;
   return isEmptyObject(changes) ? [] : [createSaveEntryMutation(state, edit, changes)];

@@ -56,9 +56,11 @@ function sendReadyUploads(token: string): AppThunk {
       } catch (error) {
         // A server error may concern this photo alone, so the others still get their attempt.
         const isServerError = error instanceof ApiError && error.status === 500;
-        if (isPermanentError(error))
+        if (isPermanentError(error)) {
           await dispatch(setUploadState(upload.id, 'failed', error.body));
-        else if (!isServerError) throw error;
+        } else if (!isServerError) {
+          throw error;
+        }
       }
     }
   };
@@ -75,8 +77,9 @@ export function runUploads(): AppThunk {
 
     dispatch(uploadRunStarted());
     await dispatch(sendReadyUploads(token)).catch((error: unknown) => {
-      if (!(error instanceof ConnectionError || error instanceof ApiError))
+      if (!(error instanceof ConnectionError || error instanceof ApiError)) {
         console.error('runUploads failed', error);
+      }
     });
     // A new session starts with its own upload state.
     if (getState().session.token !== token) return;

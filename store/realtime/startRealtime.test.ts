@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { registerCleanUp } from '@/test/cleanUp';
 import { createTestPhone } from '@/test/createTestPhone';
-import { startFakeApi } from '@/test/fakeApi/FakeApi';
 import { emitAppStateChange } from '@/test/emitAppStateChange';
+import { startFakeApi } from '@/test/fakeApi/FakeApi';
 import { waitUntil } from '@/test/waitUntil';
 
 import { startRealtime } from './startRealtime';

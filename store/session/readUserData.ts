@@ -1,11 +1,11 @@
 import { addMonths, getPeriod, getWorkDate } from '@harupum/domain/time';
 import { sortBy } from 'es-toolkit';
 
+import type { PhotoUpload } from '@/store/photos/uploadsSlice';
 import type { Preferences } from '@/store/preferences/preferencesSlice';
 import type { UserStorage } from '@/store/storage/userStorage';
 import type { QueueItem } from '@/store/sync/queueSlice';
 import { EMPTY_LISTS, LIST_NAMES, type Lists, type Records } from '@/store/sync/records';
-import type { PhotoUpload } from '@/store/photos/uploadsSlice';
 
 export interface UserData {
   confirmedRecords: Records;

@@ -25,8 +25,9 @@ beforeEach(async () => {
 
 async function queueEntriesOffline() {
   phone.setOnline(false);
-  for (const date of dates)
+  for (const date of dates) {
     await phone.dispatch(saveEntry({ projectId: project.id, date }, { workUnits: 1 }));
+  }
   await phone.runSync();
 }
 

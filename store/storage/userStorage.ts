@@ -1,10 +1,10 @@
 import type { KeyValueStore } from '@/services/device/keyValueStore';
+import type { EntryDraft } from '@/store/journal/entryDrafts';
+import type { PhotoUpload } from '@/store/photos/uploadsSlice';
 import type { Preferences } from '@/store/preferences/preferencesSlice';
 import { JsonStorage } from '@/store/storage/JsonStorage';
 import type { QueueItem } from '@/store/sync/queueSlice';
 import type { Lists, MonthRecords } from '@/store/sync/records';
-import type { PhotoUpload } from '@/store/photos/uploadsSlice';
-import type { EntryDraft } from '@/store/journal/entryDrafts';
 
 const KEY_PREFIX = 'harupum:';
 

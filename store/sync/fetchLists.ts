@@ -1,12 +1,12 @@
 import { fetchAccount } from '@/services/accountService';
 import type { ApiClient } from '@/services/apiClient';
-import { fetchProjects } from '@/services/projectService';
-import type { Lists } from '@/store/sync/records';
-import { fetchMemberships } from '@/services/membershipService';
 import { fetchDocuments } from '@/services/documentService';
+import { fetchMemberships } from '@/services/membershipService';
+import { fetchPaySettings } from '@/services/paySettingsService';
+import { fetchProjects } from '@/services/projectService';
 import { fetchRecentTasks } from '@/services/taskService';
 import { fetchRecentTbmReports } from '@/services/tbmReportService';
-import { fetchPaySettings } from '@/services/paySettingsService';
+import type { Lists } from '@/store/sync/records';
 
 export async function fetchLists(apiClient: ApiClient): Promise<Lists> {
   const [account, projects, memberships, documents, tasks, tbmReports, paySettings] =

@@ -4,16 +4,16 @@ import {
   attendanceMutations,
   type AttendancePayloads,
 } from '@/store/attendance/attendanceMutations';
+import { documentMutations, type DocumentPayloads } from '@/store/documents/documentMutations';
 import { expenseMutations, type ExpensePayloads } from '@/store/journal/expenseMutations';
 import { journalMutations, type JournalPayloads } from '@/store/journal/journalMutations';
+import { paymentMutations, type PaymentPayloads } from '@/store/pay/paymentMutations';
+import { photoMutations, type PhotoPayloads } from '@/store/photos/photoMutations';
 import { projectMutations, type ProjectPayloads } from '@/store/projects/projectMutations';
 import type { MutationContext, MutationHandlers } from '@/store/sync/mutationHandlers';
 import type { Records } from '@/store/sync/records';
-import { documentMutations, type DocumentPayloads } from '@/store/documents/documentMutations';
 import { taskMutations, type TaskPayloads } from '@/store/tasks/taskMutations';
 import { tbmMutations, type TbmPayloads } from '@/store/tbm/tbmMutations';
-import { photoMutations, type PhotoPayloads } from '@/store/photos/photoMutations';
-import { paymentMutations, type PaymentPayloads } from '@/store/pay/paymentMutations';
 
 // Mutation types and payloads are stored on the phone: renaming one needs a storage migration.
 export type MutationPayloads = AccountPayloads &

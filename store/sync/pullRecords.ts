@@ -1,6 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 
 import { fetchSyncPages } from '@/services/syncService';
+import { deleteUnlistedDocumentFiles } from '@/store/documents/documentFiles';
 import { getUserStorage } from '@/store/storage/getUserStorage';
 import type { UserStorage } from '@/store/storage/userStorage';
 import { applySyncPage } from '@/store/sync/applySyncPage';
@@ -9,7 +10,6 @@ import { fetchLists } from '@/store/sync/fetchLists';
 import { queueLostWrites } from '@/store/sync/queueLostWrites';
 import { LIST_NAMES, type Lists, type Records } from '@/store/sync/records';
 import type { AppThunk } from '@/store/types';
-import { deleteUnlistedDocumentFiles } from '@/store/documents/documentFiles';
 
 /** A list that did not change keeps its identity, so it is neither stored nor rendered again. */
 function applyLists(records: Records, lists: Lists): Records {

@@ -1,14 +1,14 @@
 import type { User } from '@harupum/domain/account';
 import type { Attendance } from '@harupum/domain/attendance';
+import type { CompanyDocument } from '@harupum/domain/document';
 import type { Expense } from '@harupum/domain/expense';
 import type { JournalEntry } from '@harupum/domain/journalEntry';
-import type { Payment } from '@harupum/domain/payment';
-import type { Project } from '@harupum/domain/project';
 import type { Membership } from '@harupum/domain/membership';
-import type { CompanyDocument } from '@harupum/domain/document';
+import type { Payment } from '@harupum/domain/payment';
+import type { PaySettings } from '@harupum/domain/paySettings';
+import type { Project } from '@harupum/domain/project';
 import type { Task } from '@harupum/domain/task';
 import type { TbmReport } from '@harupum/domain/tbmReport';
-import type { PaySettings } from '@harupum/domain/paySettings';
 
 /** The record type of each resource that `GET /sync` replicates. */
 export interface ReplicatedRecords {

@@ -14,8 +14,9 @@ export function runOnlineAction<Result>(
   return async (dispatch, getState, { apiClient }) => {
     if (selectPendingCount(getState()) > 0) await dispatch(runSync());
     const pendingCount = selectPendingCount(getState());
-    if (pendingCount > 0)
+    if (pendingCount > 0) {
       throw new ConnectionError(`${pendingCount} queue items could not be sent`);
+    }
 
     const result = await sendRequest(apiClient);
     await dispatch(runSync());

@@ -1,5 +1,7 @@
 import { ApiError, ConnectionError } from '@/services/apiErrors';
 import { onlineApi, REFETCH_AFTER_SYNC } from '@/store/onlineApi';
+import { selectSettledUploadIds } from '@/store/photos/photoSelectors';
+import { removeUploads } from '@/store/photos/uploadStorage';
 import { selectIsSignedIn } from '@/store/session/sessionSelectors';
 import { StorageError } from '@/store/storage/JsonStorage';
 import { loadHistory } from '@/store/sync/loadHistory';
@@ -10,8 +12,6 @@ import { selectIsHistoryLoaded, selectPendingCount } from '@/store/sync/syncSele
 import { syncFailed, syncRequested, syncStarted, syncSucceeded } from '@/store/sync/syncSlice';
 import type { AppThunk } from '@/store/types';
 import { runExclusive } from '@/utils/runExclusive';
-import { selectSettledUploadIds } from '@/store/photos/photoSelectors';
-import { removeUploads } from '@/store/photos/uploadStorage';
 
 function isExpectedError(error: unknown): boolean {
   return (

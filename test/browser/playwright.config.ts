@@ -15,8 +15,9 @@ function findChromium(): string {
       ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
     );
   const executablePath = candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }
 

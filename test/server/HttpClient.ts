@@ -29,11 +29,12 @@ export class HttpClient {
       body: isForm ? body : JSON.stringify(body),
     });
     const { ok, status, headers } = response;
-    if (!ok)
+    if (!ok) {
       throw new HttpError(
         `${method} ${path} responded with ${status}: ${await response.text()}`,
         status,
       );
+    }
     return headers.get('content-type')?.includes('json') ? response.json() : response.bytes();
   }
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CompanyDocument, DocumentInput } from '@harupum/domain/document';
+import { setCompanyVerified } from '@harupum/server/companies/queries';
+import { runTransaction } from '@harupum/server/database/transaction';
 
 import { type ApiResponse, requireSuccess } from '../../dev/api/ApiClient.ts';
 import { createDocumentForm } from '../../dev/api/createDocumentForm.ts';
 import { TEST_PDF } from '../testPdf.ts';
-import { setCompanyVerified } from '@harupum/server/companies/queries';
-import { runTransaction } from '@harupum/server/database/transaction';
 import {
   type CompanyClient,
   context,

@@ -12,8 +12,9 @@ export async function requireVisiblePhoto(
   id: string,
 ): Promise<{ photo: StoredPhoto; project: Project }> {
   const photo = await findPhoto(database, id);
-  if (!photo || (photo.entryId !== null && photo.uploaderId !== userId))
+  if (!photo || (photo.entryId !== null && photo.uploaderId !== userId)) {
     throw createNotFoundError('Photo', id);
+  }
 
   const action = photo.entryId === null ? 'readTeamContent' : 'accessOwnRecords';
   const project = await requireProjectAccess(

@@ -29,8 +29,9 @@ export async function updatePhoto(
 ): Promise<Photo> {
   const { transaction, userId } = write;
   const { photo, project } = await requireVisiblePhoto(transaction, userId, id);
-  if (photo.uploaderId !== userId)
+  if (photo.uploaderId !== userId) {
     throw new DomainError('forbidden', "The caller must be the photo's uploader");
+  }
 
   const details = { caption: photo.caption, isIssue: photo.isIssue, ...changes };
   const updated = { ...photo, ...details };

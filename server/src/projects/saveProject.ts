@@ -1,3 +1,4 @@
+import { DomainError } from '@harupum/domain/errors';
 import {
   getArchivedAt,
   mergeProjectFields,
@@ -5,7 +6,6 @@ import {
   type ProjectFields,
   type ProjectInput,
 } from '@harupum/domain/project';
-import { DomainError } from '@harupum/domain/errors';
 import { isEqual } from 'es-toolkit';
 
 import { requireAction, requireProjectAccess } from '../access/projectAccess.ts';

@@ -51,9 +51,11 @@ export class SocketRegistry {
     const validTokenIds = new Set(devices.map(({ tokenId }) => tokenId));
 
     for (const connection of connections) {
-      if (validTokenIds.has(connection.tokenId))
+      if (validTokenIds.has(connection.tokenId)) {
         sendMessage(connection.socket, { type: 'refetch' });
-      else this.closeSockets(connection);
+      } else {
+        this.closeSockets(connection);
+      }
     }
   }
 

@@ -4,11 +4,11 @@ import { getRecentStartDate } from '@harupum/domain/teamContent';
 import { createTimestamp } from '@harupum/domain/time';
 import { and, desc, eq, gte, inArray, isNull, lt, or } from 'drizzle-orm';
 
+import type { ServerContext } from '../context.ts';
 import type { Queryable } from '../database/database.ts';
 import { matchDateRange } from '../database/dateRange.ts';
 import { createPage, dateSortKeySchema, decodeCursor, matchOlderRows } from '../database/paging.ts';
 import type { Transaction } from '../database/transaction.ts';
-import type { ServerContext } from '../context.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { tasks } from './table.ts';
 

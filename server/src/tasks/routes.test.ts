@@ -6,6 +6,7 @@ import { range } from 'es-toolkit';
 
 import { assertError, assertFieldError } from '../../../test/server/assertions.ts';
 import { collectChannelMessages } from '../../../test/server/channelMessages.ts';
+import { createLinkedTeam, unverifyCompany } from '../../../test/server/company.ts';
 import {
   createTestProject,
   createTestTeam,
@@ -15,7 +16,6 @@ import {
   timeSource,
   TODAY,
 } from '../../../test/server/fixtures.ts';
-import { createLinkedTeam, unverifyCompany } from '../../../test/server/company.ts';
 import { listItems } from '../../../test/server/journal.ts';
 import { deliverPushMessages, registerTestPushToken } from '../../../test/server/push.ts';
 import { getMembershipUrl } from '../../../test/server/team.ts';

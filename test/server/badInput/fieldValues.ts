@@ -108,10 +108,12 @@ export function listBoundaryValues(schema) {
   if (schema.anyOf) return schema.anyOf.flatMap(listBoundaryValues);
   if (schema.format) return BOUNDARY_VALUES_BY_FORMAT[schema.format] ?? [];
   if (schema.enum) return schema.enum;
-  if (schema.type === 'string')
+  if (schema.type === 'string') {
     return ['', ' ', '\\', `%_'"{`, '1900-01', '2999-12', '가'.repeat(schema.maxLength ?? 1)];
-  if (schema.type === 'array')
+  }
+  if (schema.type === 'array') {
     return [[], ...listBoundaryValues(schema.items).map((item) => [item, item])];
+  }
   if (schema.type === 'null') return [null];
   return [schema.minimum, schema.maximum].filter(Number.isFinite);
 }

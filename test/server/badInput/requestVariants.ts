@@ -4,6 +4,7 @@ import { inspect } from 'node:util';
 
 import { MAX_JSON_BODY_BYTES } from '@harupum/domain/limits';
 
+import { buildSampleRequest } from '../sampleRequests.ts';
 import {
   INVALID_VALUES_BY_NAME,
   listBoundaryValues,
@@ -11,7 +12,6 @@ import {
   listInvalidTextValues,
 } from './fieldValues.ts';
 import { listFields, listIdFields } from './routeFields.ts';
-import { buildSampleRequest } from '../sampleRequests.ts';
 
 const JSON_TYPE = 'application/json';
 export const FORM_TYPE = 'multipart/form-data; boundary=b';
