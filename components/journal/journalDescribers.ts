@@ -3,9 +3,10 @@ import {
   describeWage,
   type MutationDescribers,
 } from '@/components/sync/mutationDescribers';
+import type { ExpensePayloads } from '@/store/journal/expenseMutations';
 import type { JournalPayloads } from '@/store/journal/journalMutations';
 
-export const journalDescribers: MutationDescribers<JournalPayloads> = {
+export const journalDescribers: MutationDescribers<JournalPayloads & ExpensePayloads> = {
   saveEntry: ({ input }, context) => ({
     icon: 'document-text-outline',
     title: context.t('sync:mutations.saveEntry'),
