@@ -8,7 +8,7 @@ import { buildPhoto } from '@/test/factories/photo';
 import { buildProject } from '@/test/factories/project';
 import { TEST_USER_ID } from '@/test/factories/user';
 import { startFakeApi } from '@/test/fakeApi/FakeApi';
-import { enterText, pickDateTime } from '@/test/formActions';
+import { enterText, pickDateTime, pressSelectBox } from '@/test/formActions';
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 import { TEST_JPEG } from '@/test/testJpeg';
@@ -72,7 +72,7 @@ describe('expenses', () => {
     await pressButton('Add expense');
     await enterText('Amount', '₩3,200');
     await enterText('Memo', ' 버스 ');
-    await pressButton('Category');
+    await pressSelectBox('Category');
     await fireEvent(screen.getAllByLabelText('Category').at(-1), 'valueChange', 'transport');
     await pressButton('OK');
 
