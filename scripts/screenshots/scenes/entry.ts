@@ -19,7 +19,7 @@ async function addExpenses(page: Page, t: Translate): Promise<void> {
 async function reopenEntry(page: Page, t: Translate): Promise<void> {
   await clickButtons(page, t('common:save'));
   await page
-    .getByRole('button', { name: t('journal:pending') })
+    .getByRole('button', { name: t('common:pending') })
     .last()
     .click();
   await page.getByText(t('common:saved'), { exact: true }).waitFor({ state: 'hidden' });

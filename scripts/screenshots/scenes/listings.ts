@@ -94,7 +94,7 @@ export const scenes: Scene[] = [
     isOffline: true,
     runSteps: async (page, t) => {
       await clickButtons(page, /박정식/, t('common:back'));
-      await page.getByText(t('listings:outdated')).waitFor();
+      await page.getByText(t('common:outdated')).waitFor();
     },
   },
   { name: 'listings-not-found', login: 'newUser', path: `/listing/${crypto.randomUUID()}` },

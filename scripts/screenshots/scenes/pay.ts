@@ -54,7 +54,7 @@ export const scenes: Scene[] = [
     runSteps: async (page, t) => {
       await openSettlement(page, t, TEAM_PROJECT_NAME);
       await clickLastButton(page, t('pay:paidInFull.action'));
-      await scrollToText(page, t('pay:payments.pending'));
+      await scrollToText(page, t('common:pending'));
     },
   },
   {
