@@ -117,16 +117,14 @@ test('DELETE /projects/:id makes each member a former member', async () => {
 test('DELETE /projects/:id removes the team content', async () => {
   const { leader, member, project } = await createTestTeam();
   await insertTestPhoto({ user: member, project });
-  await database
-    .insert(tasks)
-    .values({
-      id: randomUUID(),
-      projectId: project.id,
-      title: '배근',
-      dueDate: TODAY,
-      source: 'team',
-      createdAt: NOW,
-    });
+  await database.insert(tasks).values({
+    id: randomUUID(),
+    projectId: project.id,
+    title: '배근',
+    dueDate: TODAY,
+    source: 'team',
+    createdAt: NOW,
+  });
 
   await leader.delete(`/projects/${project.id}`);
 
