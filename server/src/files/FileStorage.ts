@@ -65,7 +65,10 @@ export class FileStorage {
   /** Returns undefined for a missing file. The caller must consume or destroy `stream`. */
   async read(fileKey: string): Promise<{ stream: Readable; sizeBytes: number } | undefined> {
     const file = await fs.open(this.#getPath(fileKey)).catch(ignoreMissingFile);
-    return file && { sizeBytes: (await file.stat()).size, stream: file.createReadStream() };
+    if (!file) return undefined;
+    const { size } = await file.stat();
+    // Without `end`, each read allocates 64 KiB, and thumbnails cause frequent major GCs.
+    return { sizeBytes: size, stream: file.createReadStream({ end: Math.max(0, size - 1) }) };
   }
 
   /** Succeeds also when the file is missing. */
