@@ -118,7 +118,12 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps) {
         style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, slideStyle]}
       >
         <Row justify="space-between" style={styles.header}>
-          <AppText variant="heading" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <AppText
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label={t('close')} tone="neutral" onPress={onClose} />
@@ -148,5 +153,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   header: { paddingTop: spacing.lg, paddingLeft: spacing.xl, paddingRight: spacing.md },
+  title: { paddingVertical: spacing.sm },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 });

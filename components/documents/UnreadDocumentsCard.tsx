@@ -45,6 +45,7 @@ export function UnreadDocumentsCard() {
             tone="accent"
             title={t(`types.${type}`)}
             subtitle={compact([formatPeriod(period), companyName]).join(' · ')}
+            maxSubtitleLines={2}
             onPress={() => router.push({ pathname: '/document/[id]', params: { id } })}
           />
         );

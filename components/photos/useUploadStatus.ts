@@ -19,7 +19,7 @@ export function useUploadStatus(photoId: string): StatusChipProps | null {
       return { icon: 'cloud-done', tone: 'success', label: t('status.uploaded') };
     case 'pending':
       return percent === null
-        ? { icon: 'time-outline', label: t('status.pending') }
+        ? { icon: 'cloud-upload-outline', label: t('status.pending') }
         : { icon: 'cloud-upload', tone: 'primary', label: t('status.uploading', { percent }) };
   }
 }

@@ -30,6 +30,7 @@ export function TbmConfirmationCards() {
           tone="warning"
           title={t('confirmation.homeTitle')}
           subtitle={`${formatDate(date)} · ${projectName}`}
+          maxSubtitleLines={2}
           trailing={<Icon name="chevron-forward" />}
         />
       </Card>
