@@ -13,10 +13,7 @@ export class PageMonitor {
     page.on('pageerror', (error) => console.error(`Page error: ${error.stack}`));
     page.on('console', (message) => {
       // Scenes cause failed requests on purpose.
-      if (
-        message.type() === 'error' &&
-        !message.text().includes('net::ERR_INTERNET_DISCONNECTED')
-      ) {
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
         console.error(`Console error: ${message.text()} (${message.location().url.split('?')[0]})`);
       }
     });
@@ -34,7 +31,7 @@ export class PageMonitor {
     await expect(() => {
       expect([...this.pendingRequests].map((request) => request.url())).toEqual([]);
       expect(Date.now() - this.lastActivityMs).toBeGreaterThan(IDLE_DURATION_MS);
-    }).toPass({ intervals: [100], timeout: 15_000 });
+    }).toPass({ intervals: [100], timeout: 30_000 });
   }
 
   private removeRequest(request: Request): void {

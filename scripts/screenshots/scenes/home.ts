@@ -114,5 +114,4 @@ export const scenes: Scene[] = [
     geolocation: OFF_SITE_GEOLOCATION,
     runSteps: clockOut,
   },
-  { name: 'not-found', login: 'worker', path: '/unknown' },
 ];
