@@ -98,8 +98,10 @@ test('attendanceInputSchema rejects an open manual attendance', () => {
   assert.equal(getIssueCode({ ...open, source: 'manual' }), 'clockOutRequired');
 });
 
-test('attendanceInputSchema rejects a manual attendance over 24 hours', () => {
-  const clockOutAt = createTimestamp('2026-03-10', '07:01');
+for (const source of ['tap', 'manual']) {
+  test(`attendanceInputSchema rejects a ${source} attendance over 24 hours`, () => {
+    const clockOutAt = createTimestamp('2026-03-10', '07:01');
 
-  assert.equal(getIssueCode({ ...versions.manual, clockOutAt }), 'attendanceTooLong');
-});
+    assert.equal(getIssueCode({ ...versions.manual, source, clockOutAt }), 'attendanceTooLong');
+  });
+}

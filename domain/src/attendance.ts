@@ -12,7 +12,7 @@ import { createIssue } from './validation.ts';
 
 export const AUTO_CLOSE_AFTER_MS = 16 * MS_PER_HOUR;
 const AUTO_CLOSED_DURATION_MS = 9 * MS_PER_HOUR;
-const MAX_MANUAL_DURATION_MS = 24 * MS_PER_HOUR;
+const MAX_DURATION_MS = 24 * MS_PER_HOUR;
 
 const attendanceSourceSchema = z.enum(['tap', 'manual']);
 
@@ -60,7 +60,7 @@ export const attendanceInputSchema = z
     createIssue('clockOutRequired', 'clockOutAt'),
   )
   .refine(
-    (input) => input.source !== 'manual' || getDurationMs(input) <= MAX_MANUAL_DURATION_MS,
+    (input) => getDurationMs(input) <= MAX_DURATION_MS,
     createIssue('attendanceTooLong', 'clockOutAt'),
   );
 export type AttendanceInput = z.infer<typeof attendanceInputSchema>;

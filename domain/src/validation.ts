@@ -12,7 +12,7 @@ const VALIDATION_MESSAGES = {
   endDateBeforeStartDate: 'endDate must not be before startDate',
   clockOutBeforeClockIn: 'clockOutAt must not be before clockInAt',
   clockOutRequired: 'clockOutAt is required when source is manual or autoClosed is true',
-  attendanceTooLong: 'a manual attendance must last at most 24 hours',
+  attendanceTooLong: 'an attendance must last at most 24 hours',
   payMinAbovePayMax: 'payMinKrw must not exceed payMaxKrw',
   workDayRequired: 'workDays must contain at least one weekday',
 } as const;
