@@ -75,6 +75,12 @@ test('an attendee who was never a member is rejected', async () => {
   assertError(await leader.put(url, { attendeeIds: [outsider.id] }), 422, 'member_required');
 });
 
+test('a report with 31 hazards returns 422', async () => {
+  const { leader, url } = await createTeamWithReport();
+
+  assertFieldError(await leader.put(url, { hazards: Array(31).fill('감전') }), 'hazards');
+});
+
 test('a draft without a summary cannot be submitted', async () => {
   const { leader, url } = await createTeamWithReport({ summary: '' });
 
