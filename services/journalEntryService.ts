@@ -19,8 +19,16 @@ export function putJournalEntry(
   });
 }
 
-export function deleteJournalEntry(apiClient: ApiClient, id: string): Promise<null> {
-  return apiClient.request(noContentSchema, { method: 'DELETE', url: `/journal-entries/${id}` });
+export function deleteJournalEntry(
+  apiClient: ApiClient,
+  id: string,
+  fillId?: string,
+): Promise<null> {
+  return apiClient.request(noContentSchema, {
+    method: 'DELETE',
+    url: `/journal-entries/${id}`,
+    params: { fillId },
+  });
 }
 
 export function postEntryMove(

@@ -31,6 +31,11 @@ export const journalEntryInputSchema = z.object({
   wageKrw: moneySchema.optional(),
   notes: longTextSchema.optional(),
   initialWageKrw: moneySchema.optional(),
+  /**
+   * Identifies one fill of several days. With it, a PUT skips a day that has an entry or an
+   * attendance, and a DELETE skips an entry whose last write was not that PUT.
+   */
+  fillId: idSchema.optional(),
 });
 export type JournalEntryInput = z.infer<typeof journalEntryInputSchema>;
 export type EntryChanges = Pick<JournalEntryInput, 'workUnits' | 'wageKrw' | 'notes'>;

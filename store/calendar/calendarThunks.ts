@@ -1,4 +1,6 @@
-import type { DayKey } from '@/store/journal/dayRecords';
+import type { JournalEntryInput } from '@harupum/domain/journalEntry';
+
+import { isDayEmpty, type DayKey } from '@/store/journal/dayRecords';
 import { createDeleteEntryMutation } from '@/store/journal/journalMutations';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { createSaveEntryMutation } from '@/store/journal/journalThunks';
@@ -6,28 +8,35 @@ import { requireUserId } from '@/store/session/sessionSelectors';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';
 
-/** Queues, as one item, an entry for each of `dayKeys` that has no records, and returns those. */
-export function fillDays(dayKeys: DayKey[], workUnits: number): AppThunk<Promise<DayKey[]>> {
-  return async (dispatch, getState) => {
+type FilledDay = DayKey & Pick<JournalEntryInput, 'fillId'>;
+
+/**
+ * Queues, as one item, an entry for each of `dayKeys` that has no records, and returns those days.
+ * The server also skips a day that has records from another phone.
+ */
+export function fillDays(dayKeys: DayKey[], workUnits: number): AppThunk<Promise<FilledDay[]>> {
+  return async (dispatch, getState, { deviceServices }) => {
     const state = getState();
-    const emptyDayKeys = dayKeys.filter(({ projectId, date }) => {
-      const { entry, attendances } = selectDayRecords(state, projectId, date);
-      return !entry && attendances.length === 0;
-    });
+    const fillId = deviceServices.createId();
+    const emptyDayKeys = dayKeys.filter(({ projectId, date }) =>
+      isDayEmpty(selectDayRecords(state, projectId, date)),
+    );
     await dispatch(
       enqueueMutations(
-        emptyDayKeys.map((dayKey) => createSaveEntryMutation(state, dayKey, { workUnits })),
+        emptyDayKeys.map((dayKey) => createSaveEntryMutation(state, dayKey, { workUnits, fillId })),
       ),
     );
-    return emptyDayKeys;
+    return emptyDayKeys.map((dayKey) => ({ ...dayKey, fillId }));
   };
 }
 
-/** Deletes the entries that `fillDays` created. */
-export function undoFillDays(dayKeys: DayKey[]): AppThunk {
+/** Deletes the entries that `fillDays` created, except those that were changed since. */
+export function undoFillDays(filledDays: FilledDay[]): AppThunk {
   return (dispatch, getState) => {
     const userId = requireUserId(getState());
-    const mutations = dayKeys.map((dayKey) => createDeleteEntryMutation({ ...dayKey, userId }));
+    const mutations = filledDays.map(({ fillId, ...dayKey }) =>
+      createDeleteEntryMutation({ ...dayKey, userId }, fillId),
+    );
     return dispatch(enqueueMutations(mutations));
   };
 }

@@ -25,6 +25,10 @@ export interface DayRecords {
 
 export const EMPTY_DAY: DayRecords = { entry: undefined, attendances: [], expenses: [] };
 
+export function isDayEmpty({ entry, attendances }: DayRecords): boolean {
+  return !entry && attendances.length === 0;
+}
+
 export function getAttendanceDayKey({
   projectId,
   clockInAt,

@@ -7,24 +7,31 @@ import {
 } from '@harupum/domain/journalEntry';
 
 import { deleteJournalEntry, putJournalEntry } from '@/services/journalEntryService';
-import { getDayRecords, pruneEntry, upsertEntry, type DayKey } from '@/store/journal/dayRecords';
+import {
+  getDayRecords,
+  isDayEmpty,
+  pruneEntry,
+  upsertEntry,
+  type DayKey,
+} from '@/store/journal/dayRecords';
 import { putRecord } from '@/store/sync/monthRecords';
 import type { MutationHandlers } from '@/store/sync/mutationHandlers';
 import type { Mutation } from '@/store/sync/mutations';
 
 export interface JournalPayloads {
   saveEntry: { id: string; input: JournalEntryInput };
-  deleteEntry: { id: string; dayKey: DayKey };
+  deleteEntry: { id: string; dayKey: DayKey; fillId?: string };
 }
 
-export function createDeleteEntryMutation(key: EntryKey): Mutation {
+export function createDeleteEntryMutation(key: EntryKey, fillId?: string): Mutation {
   const dayKey = { projectId: key.projectId, date: key.date };
-  return { type: 'deleteEntry', payload: { id: getEntryId(key), dayKey } };
+  return { type: 'deleteEntry', payload: { id: getEntryId(key), dayKey, fillId } };
 }
 
 export const journalMutations: MutationHandlers<JournalPayloads> = {
   saveEntry: {
     applyChange(records, { input }, { userId }) {
+      if (input.fillId && !isDayEmpty(getDayRecords(records, input))) return;
       const entry = upsertEntry(records, { ...input, userId }, input.initialWageKrw);
       putRecord(records, 'journalEntries', applyEntryChanges(entry, input));
     },
@@ -38,6 +45,6 @@ export const journalMutations: MutationHandlers<JournalPayloads> = {
       putRecord(records, 'journalEntries', resetEntry(entry, attendances));
       pruneEntry(records, dayKey);
     },
-    sendRequest: (apiClient, { id }) => deleteJournalEntry(apiClient, id),
+    sendRequest: (apiClient, { id, fillId }) => deleteJournalEntry(apiClient, id, fillId),
   },
 };

@@ -1,4 +1,8 @@
-import { getEntryId, type EntryChanges } from '@harupum/domain/journalEntry';
+import {
+  getEntryId,
+  type EntryChanges,
+  type JournalEntryInput,
+} from '@harupum/domain/journalEntry';
 
 import type { DayKey } from '@/store/journal/dayRecords';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
@@ -11,7 +15,7 @@ import type { AppThunk, RootState } from '@/store/types';
 export function createSaveEntryMutation(
   state: RootState,
   { projectId, date }: DayKey,
-  changes: EntryChanges,
+  changes: EntryChanges & Pick<JournalEntryInput, 'fillId'>,
 ): Mutation {
   const id = getEntryId({ userId: requireUserId(state), projectId, date });
   const initialWageKrw = selectInitialWage(state, projectId);

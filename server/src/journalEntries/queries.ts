@@ -21,7 +21,7 @@ import type { SyncWrite } from '../sync/syncWrite.ts';
 import { deleteTombstone, insertTombstones } from '../sync/tombstones.ts';
 import { journalEntries } from './table.ts';
 
-const entryColumns = omit(getTableColumns(journalEntries), ['syncVersion']);
+const entryColumns = omit(getTableColumns(journalEntries), ['syncVersion', 'fillId']);
 
 const listEntriesQuery = prepareQuery('list_entries', (database) =>
   database
@@ -88,6 +88,11 @@ export async function countExpenses(database: Queryable, entryId: string): Promi
   return database.$count(expenses, eq(expenses.entryId, entryId));
 }
 
+export async function hasFillId(database: Queryable, id: string, fillId: string): Promise<boolean> {
+  const filter = and(eq(journalEntries.id, id), eq(journalEntries.fillId, fillId));
+  return (await database.$count(journalEntries, filter)) === 1;
+}
+
 const upsertEntryQuery = prepareQuery('upsert_entry', (database) =>
   database
     .insert(journalEntries)
@@ -96,8 +101,13 @@ const upsertEntryQuery = prepareQuery('upsert_entry', (database) =>
 );
 
 /** Stores `entry`. Its id is derived from its key, so it can have a tombstone, which is removed. */
-export async function upsertEntry(write: SyncWrite, entry: JournalEntry): Promise<void> {
-  await upsertEntryQuery(write.transaction).execute({ ...entry, syncVersion: write.syncVersion });
+export async function upsertEntry(
+  write: SyncWrite,
+  entry: JournalEntry,
+  fillId: string | null = null,
+): Promise<void> {
+  const { transaction, syncVersion } = write;
+  await upsertEntryQuery(transaction).execute({ ...entry, fillId, syncVersion });
   await deleteTombstone(write, entry.id);
 }
 

@@ -29,6 +29,7 @@ export function registerJournalEntryRoutes(app: App, context: ServerContext): vo
     {
       schema: {
         summary: 'Create a journal entry, or update the given fields',
+        description: 'With `fillId`, a day that has an entry or an attendance is left unchanged.',
         params: idParamsSchema,
         headers: idempotencyHeadersSchema,
         body: journalEntryInputSchema,
@@ -63,14 +64,18 @@ export function registerJournalEntryRoutes(app: App, context: ServerContext): vo
     {
       schema: {
         summary: 'Delete a journal entry, or reset it while it has other records',
+        description: 'With `fillId`, only an entry whose last write had that `fillId` is deleted.',
         params: idParamsSchema,
+        querystring: journalEntryInputSchema.pick({ fillId: true }),
         headers: idempotencyHeadersSchema,
         response: { 204: noContentSchema },
       },
     },
-    async ({ userId, params, headers }, reply) => {
+    async ({ userId, params, headers, query }, reply) => {
       const key = headers[IDEMPOTENCY_HEADER];
-      await runIdempotentWrite(context, { userId, key }, (write) => deleteEntry(write, params.id));
+      await runIdempotentWrite(context, { userId, key }, (write) =>
+        deleteEntry(write, params.id, query.fillId),
+      );
       return reply.code(204).send();
     },
   );

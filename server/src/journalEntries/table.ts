@@ -36,6 +36,8 @@ export const journalEntries = pgTable(
     // Attendance and photo writes maintain these two, so that reading entries needs no join.
     attendanceId: uuid(),
     photoIds: uuid().array().notNull(),
+    // The fill that created the entry. Any later write sets it to null.
+    fillId: uuid(),
   },
   (table) => [
     referenceMembership('journal_entries_membership_fk', table),

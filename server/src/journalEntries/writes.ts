@@ -15,7 +15,14 @@ import {
 import { requireJournalAccess } from '../access/projectAccess.ts';
 import { listDayAttendances } from '../attendances/queries.ts';
 import { publishJournalUpdate, type SyncWrite } from '../sync/syncWrite.ts';
-import { countExpenses, deleteEntryRow, findOwnEntry, getWages, upsertEntry } from './queries.ts';
+import {
+  countExpenses,
+  deleteEntryRow,
+  findOwnEntry,
+  getWages,
+  hasFillId,
+  upsertEntry,
+} from './queries.ts';
 
 /** Returns the stored entry of `key`, or a new one that the caller stores with `upsertEntry`. */
 export async function findOrBuildEntry(
@@ -55,11 +62,17 @@ export async function recomputeOrDeleteEntry(write: SyncWrite, key: EntryKey): P
   await upsertOrDeleteEntry(write, recomputeEntry(stored, attendances));
 }
 
+async function hasDayRecords(write: SyncWrite, key: EntryKey): Promise<boolean> {
+  if (await findOwnEntry(write, getEntryId(key))) return true;
+  return (await listDayAttendances(write.transaction, key)).length > 0;
+}
+
+/** Returns undefined, and changes nothing, when `input` fills a day that has records. */
 export async function saveEntry(
   write: SyncWrite,
   id: string,
   input: JournalEntryInput,
-): Promise<JournalEntry> {
+): Promise<JournalEntry | undefined> {
   const key = { userId: write.userId, projectId: input.projectId, date: input.date };
   await requireJournalAccess(write.transaction, key, write.now);
   const expectedId = getEntryId(key);
@@ -67,17 +80,19 @@ export async function saveEntry(
     const message = `id must be uuidv5(projectId + ':' + date, userId) = ${expectedId}, got ${id}`;
     throw new DomainError('validation_failed', message);
   }
+  if (input.fillId && (await hasDayRecords(write, key))) return undefined;
 
   const entry = applyEntryChanges(await findOrBuildEntry(write, key, input.initialWageKrw), input);
-  await upsertEntry(write, entry);
+  await upsertEntry(write, entry, input.fillId);
   publishJournalUpdate(write, entry);
   return entry;
 }
 
 /** An entry that still has records, written by another phone, is reset instead of deleted. */
-export async function deleteEntry(write: SyncWrite, id: string): Promise<void> {
+export async function deleteEntry(write: SyncWrite, id: string, fillId?: string): Promise<void> {
   const stored = await findOwnEntry(write, id);
   if (!stored) return;
+  if (fillId && !(await hasFillId(write.transaction, id, fillId))) return;
   const attendances = await listDayAttendances(write.transaction, stored);
   await upsertOrDeleteEntry(write, resetEntry(stored, attendances));
   publishJournalUpdate(write, stored);

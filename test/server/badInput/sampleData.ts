@@ -46,6 +46,7 @@ export async function createSampleData() {
     codeVerification: await createSignInCode(),
     unlinkedProject,
     entry,
+    fillId: randomUUID(),
     attendance: await createTestAttendance(worker),
     expense: { id: await insertTestExpense(entry) },
     payment: { id: await insertTestPayment(worker) },
