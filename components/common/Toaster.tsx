@@ -1,6 +1,6 @@
-import { isValidElement, useEffect, type ReactNode } from 'react';
+import { cloneElement, isValidElement, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
-import { Toaster as SonnerToaster, type ToastProps } from 'sonner-native';
+import { toast, Toaster as SonnerToaster, type ToastProps } from 'sonner-native';
 
 import { Icon } from '@/components/common/Icon';
 import { useIsTopmostToaster } from '@/components/common/useIsTopmostToaster';
@@ -8,15 +8,23 @@ import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/con
 
 const TOAST_DURATION_MS = 4000;
 
-/** sonner-native marks a toast as a live region, which only Android's screen reader supports. */
-function ToastAnnouncer({ children }: { children: ReactNode }) {
-  const title = isValidElement<ToastProps>(children) ? children.props.title : undefined;
+interface ToastWrapperProps {
+  toastId: string | number;
+  children: ReactNode;
+}
 
+function ToastWrapper({ toastId, children }: ToastWrapperProps) {
+  const toastElement = isValidElement<ToastProps>(children) ? children : undefined;
+  const title = toastElement?.props.title;
+
+  // sonner-native marks a toast as a live region, which only Android's screen reader supports.
   useEffect(() => {
     if (title && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  return children;
+  // A toast covers the header's buttons, so a tap dismisses it, unless that would lose its action.
+  if (!toastElement || toastElement.props.action) return children;
+  return cloneElement(toastElement, { onPress: () => toast.dismiss(toastId) });
 }
 
 /**
@@ -35,7 +43,7 @@ export function Toaster({ inModal = false }: { inModal?: boolean }) {
       visibleToasts={1}
       fullWindowOverlay={false}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      ToastWrapper={ToastAnnouncer}
+      ToastWrapper={ToastWrapper}
       icons={{
         success: <Icon name="checkmark-circle" color={colors.success.border} />,
         error: <Icon name="alert-circle" color={colors.danger.border} />,
