@@ -28,7 +28,7 @@ const en = {
     newTitle: 'New project',
     name: 'Project name',
     namePlaceholder: 'e.g. Hanbit Apartments',
-    wageHint: 'A change applies to new entries only.',
+    wageHint: "Changing it won't affect days already logged.",
     type: 'Type',
     typeHints: {
       personal: 'Only you use it. It can become a team project later.',
