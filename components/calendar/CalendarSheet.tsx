@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectProjectsForDates } from '@/store/calendar/calendarSelectors';
+import type { FilledDay } from '@/store/calendar/calendarThunks';
 
 interface CalendarSheetProps {
   period: string;
@@ -17,7 +18,7 @@ interface CalendarSheetProps {
   isFilling: boolean;
   /** Omit to let the user choose the project. */
   project?: Project;
-  onFilled: () => void;
+  onFilled: (filledDays: FilledDay[]) => void;
   onClose: () => void;
 }
 

@@ -6,16 +6,13 @@ import { toast } from 'sonner-native';
 import { UnitsSheet } from '@/components/calendar/UnitsSheet';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { fillDays, undoFillDays } from '@/store/calendar/calendarThunks';
-import type { DayKey } from '@/store/journal/dayRecords';
-
-const UNDO_TIMEOUT_MS = 8000;
+import { fillDays, type FilledDay } from '@/store/calendar/calendarThunks';
 
 interface FillDaysSheetProps {
   dates: string[];
   projects: Project[];
   initialProject: Project;
-  onFilled: () => void;
+  onFilled: (filledDays: FilledDay[]) => void;
   onClose: () => void;
 }
 
@@ -29,18 +26,11 @@ export function FillDaysSheet({
   const dispatch = useAppDispatch();
   const [project, setProject] = useState(initialProject);
 
-  const [undoFill] = useAction(async (dayKeys: DayKey[], toastId: string | number) => {
-    await dispatch(undoFillDays(dayKeys));
-    toast.dismiss(toastId);
-  });
   const [saveUnits] = useAction(async (workUnits: number) => {
     const dayKeys = dates.map((date) => ({ projectId: project.id, date }));
-    const filledDayKeys = await dispatch(fillDays(dayKeys, workUnits));
-    onFilled();
-    const toastId = toast.success(t('fill.saved', { count: filledDayKeys.length }), {
-      duration: UNDO_TIMEOUT_MS,
-      action: { label: t('fill.undo'), onClick: () => undoFill(filledDayKeys, toastId) },
-    });
+    const filledDays = await dispatch(fillDays(dayKeys, workUnits));
+    onFilled(filledDays);
+    toast.success(t('fill.saved', { count: filledDays.length }));
   });
 
   return (

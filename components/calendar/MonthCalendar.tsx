@@ -11,6 +11,7 @@ import { CalendarSheet } from '@/components/calendar/CalendarSheet';
 import { DayCell } from '@/components/calendar/DayCell';
 import { MonthHeadline } from '@/components/calendar/MonthHeadline';
 import { SelectionHeader } from '@/components/calendar/SelectionHeader';
+import { UndoFillButton } from '@/components/calendar/UndoFillButton';
 import { isBusinessDay } from '@/components/calendar/weekdays';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -25,6 +26,7 @@ import {
   selectCalendarMonth,
   type CalendarDay,
 } from '@/store/calendar/calendarSelectors';
+import type { FilledDay } from '@/store/calendar/calendarThunks';
 import { getLastJournalDate } from '@/store/projects/getLastJournalDate';
 import { selectIsHistoryLoaded } from '@/store/sync/syncSelectors';
 
@@ -44,9 +46,11 @@ export function MonthCalendar({ period, project, onChangePeriod }: MonthCalendar
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const [selection, setSelection] = useState<{ period: string; dates: string[] } | null>(null);
   const [sheetDates, setSheetDates] = useState<string[] | null>(null);
+  const [filledDays, setFilledDays] = useState<FilledDay[]>([]);
 
   // A link can change `period` during a selection, whose dates are then out of view.
   const selectedDates = selection?.period === period ? selection.dates : undefined;
+  const canUndoFill = filledDays.some(({ date }) => getPeriod(date) === period);
   const lastDate = project ? getLastJournalDate(project, today) : today;
   const lastPeriod = getPeriod(lastDate);
   // Before history is loaded, a day that has an entry can appear empty.
@@ -62,6 +66,7 @@ export function MonthCalendar({ period, project, onChangePeriod }: MonthCalendar
   }
 
   function handleDayPress(date: string): void {
+    setFilledDays([]);
     if (selectedDates) selectDates(xor(selectedDates, [date]));
     else setSheetDates([date]);
   }
@@ -74,6 +79,11 @@ export function MonthCalendar({ period, project, onChangePeriod }: MonthCalendar
   function endSelection(): void {
     setSelection(null);
     setSheetDates(null);
+  }
+
+  function handleFilled(createdDays: FilledDay[]): void {
+    endSelection();
+    setFilledDays(createdDays);
   }
 
   return (
@@ -117,6 +127,9 @@ export function MonthCalendar({ period, project, onChangePeriod }: MonthCalendar
         </>
       ) : (
         <>
+          {canUndoFill && (
+            <UndoFillButton filledDays={filledDays} onUndone={() => setFilledDays([])} />
+          )}
           <CalendarLegend
             projectUnits={project ? [] : legend}
             markers={uniq(days.flatMap((day) => day.markers))}
@@ -146,7 +159,7 @@ export function MonthCalendar({ period, project, onChangePeriod }: MonthCalendar
           dates={sheetDates}
           isFilling={selectedDates !== undefined}
           project={project}
-          onFilled={endSelection}
+          onFilled={handleFilled}
           onClose={() => setSheetDates(null)}
         />
       )}

@@ -112,6 +112,18 @@ describe('calendar', () => {
     expect(savedDates).toEqual(['2026-03-03', '2026-03-04', '2026-03-09']);
   });
 
+  test('Undo empties the filled days', async () => {
+    await openPath('/career');
+    await pressButton('Fill several days');
+    await pressButton('Select all empty weekdays');
+    await pressButton('Next');
+    await pressChip('1.0');
+
+    await pressButton('Undo logging 3 days');
+
+    expect(await screen.findByRole('button', { name: 'Wed 4' })).toBeOnTheScreen();
+  });
+
   test('disables a day that has an entry while several days are selected', async () => {
     await openPath('/career');
 

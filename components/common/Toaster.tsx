@@ -4,7 +4,7 @@ import { toast, Toaster as SonnerToaster, type ToastProps } from 'sonner-native'
 
 import { Icon } from '@/components/common/Icon';
 import { useIsTopmostToaster } from '@/components/common/useIsTopmostToaster';
-import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, radii, typography } from '@/constants/theme';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -22,8 +22,8 @@ function ToastWrapper({ toastId, children }: ToastWrapperProps) {
     if (title && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  // A toast covers the header's buttons, so a tap dismisses it, unless that would lose its action.
-  if (!toastElement || toastElement.props.action) return children;
+  // A toast covers the header's buttons, so a tap dismisses it.
+  if (!toastElement) return children;
   return cloneElement(toastElement, { onPress: () => toast.dismiss(toastId) });
 }
 
@@ -54,8 +54,6 @@ export function Toaster({ inModal = false }: { inModal?: boolean }) {
         style: styles.toast,
         titleStyle: styles.title,
         descriptionStyle: styles.description,
-        actionButtonStyle: styles.action,
-        actionButtonTextStyle: styles.actionText,
       }}
     />
   );
@@ -65,11 +63,4 @@ const styles = StyleSheet.create({
   toast: { borderRadius: radii.md, backgroundColor: colors.text },
   title: { ...typography.bodyBold, fontWeight: 'normal', color: colors.textInverse },
   description: { ...typography.caption, color: colors.textInverseSecondary },
-  action: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.surface,
-  },
-  actionText: { ...typography.label, fontWeight: 'normal', color: colors.text },
 });

@@ -34,7 +34,8 @@ const en = {
     title_other: 'Log {{count}} days',
     saved_one: 'Logged {{count}} day',
     saved_other: 'Logged {{count}} days',
-    undo: 'Undo',
+    undo_one: 'Undo logging {{count}} day',
+    undo_other: 'Undo logging {{count}} days',
   },
 };
 
@@ -70,7 +71,8 @@ const ko: typeof en = {
     title_other: '고른 {{count}}일 기록',
     saved_one: '{{count}}일 치를 기록했어요',
     saved_other: '{{count}}일 치를 기록했어요',
-    undo: '되돌리기',
+    undo_one: '방금 기록한 {{count}}일 되돌리기',
+    undo_other: '방금 기록한 {{count}}일 되돌리기',
   },
 };
 

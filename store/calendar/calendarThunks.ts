@@ -1,6 +1,6 @@
 import type { JournalEntryInput } from '@harupum/domain/journalEntry';
 
-import { isDayEmpty, type DayKey } from '@/store/journal/dayRecords';
+import { hasEntryOrAttendance, type DayKey } from '@/store/journal/dayRecords';
 import { createDeleteEntryMutation } from '@/store/journal/journalMutations';
 import { selectDayRecords } from '@/store/journal/journalSelectors';
 import { createSaveEntryMutation } from '@/store/journal/journalThunks';
@@ -8,7 +8,7 @@ import { requireUserId } from '@/store/session/sessionSelectors';
 import { enqueueMutations } from '@/store/sync/queueThunks';
 import type { AppThunk } from '@/store/types';
 
-type FilledDay = DayKey & Pick<JournalEntryInput, 'fillId'>;
+export type FilledDay = DayKey & Pick<JournalEntryInput, 'fillId'>;
 
 /**
  * Queues, as one item, an entry for each of `dayKeys` that has no records, and returns those days.
@@ -18,8 +18,8 @@ export function fillDays(dayKeys: DayKey[], workUnits: number): AppThunk<Promise
   return async (dispatch, getState, { deviceServices }) => {
     const state = getState();
     const fillId = deviceServices.createId();
-    const emptyDayKeys = dayKeys.filter(({ projectId, date }) =>
-      isDayEmpty(selectDayRecords(state, projectId, date)),
+    const emptyDayKeys = dayKeys.filter(
+      ({ projectId, date }) => !hasEntryOrAttendance(selectDayRecords(state, projectId, date)),
     );
     await dispatch(
       enqueueMutations(

@@ -25,8 +25,8 @@ export interface DayRecords {
 
 export const EMPTY_DAY: DayRecords = { entry: undefined, attendances: [], expenses: [] };
 
-export function isDayEmpty({ entry, attendances }: DayRecords): boolean {
-  return !entry && attendances.length === 0;
+export function hasEntryOrAttendance({ entry, attendances }: DayRecords): boolean {
+  return entry !== undefined || attendances.length > 0;
 }
 
 export function getAttendanceDayKey({

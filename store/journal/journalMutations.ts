@@ -9,7 +9,7 @@ import {
 import { deleteJournalEntry, putJournalEntry } from '@/services/journalEntryService';
 import {
   getDayRecords,
-  isDayEmpty,
+  hasEntryOrAttendance,
   pruneEntry,
   upsertEntry,
   type DayKey,
@@ -31,7 +31,7 @@ export function createDeleteEntryMutation(key: EntryKey, fillId?: string): Mutat
 export const journalMutations: MutationHandlers<JournalPayloads> = {
   saveEntry: {
     applyChange(records, { input }, { userId }) {
-      if (input.fillId && !isDayEmpty(getDayRecords(records, input))) return;
+      if (input.fillId && hasEntryOrAttendance(getDayRecords(records, input))) return;
       const entry = upsertEntry(records, { ...input, userId }, input.initialWageKrw);
       putRecord(records, 'journalEntries', applyEntryChanges(entry, input));
     },

@@ -21,7 +21,7 @@ async function fillDays(page: Page, t: Translate): Promise<void> {
   await selectDays(page, t);
   await clickButtons(page, t('calendar:fill.next'));
   await page.getByRole('radio', { name: '1.0' }).click();
-  await page.getByText(t('calendar:fill.undo')).waitFor();
+  await page.getByText(t('calendar:fill.undo', { count: 2 })).waitFor();
 }
 
 const LAST_MONTH_PATH = `/career?period=${addMonths(getPeriod(getWorkDate(new Date())), -1)}`;
