@@ -5,7 +5,7 @@ import { Toaster } from '@/components/common/Toaster';
 import { useAppStart } from '@/hooks/useAppStart';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useIncomingLinks } from '@/hooks/useIncomingLinks';
-import { usePushNotifications } from '@/hooks/usePushNotifications';
+import { useNotificationSetup } from '@/hooks/useNotificationSetup';
 import { useRealtime } from '@/hooks/useRealtime';
 import { selectHasProfile } from '@/store/account/accountSelectors';
 import { selectIsSignedIn } from '@/store/session/sessionSelectors';
@@ -17,7 +17,7 @@ export default function RootLayout() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasProfile = useAppSelector(selectHasProfile);
   useRealtime();
-  usePushNotifications();
+  useNotificationSetup();
   useIncomingLinks(isReady && isSignedIn && hasProfile);
   if (!isReady) return null;
 

@@ -1,6 +1,6 @@
 import { getWorkTime } from '@harupum/domain/time';
 
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import {
   formatDate,
   formatDateTime,
@@ -32,7 +32,7 @@ export interface Formatters {
 
 /** Returns the formatters of `utils/format`, bound to the current language. */
 export function useFormat(): Formatters {
-  const language = useLanguage();
+  const language = useDisplayLanguage();
 
   return {
     formatNumber,

@@ -11,7 +11,7 @@ import { SubmitButton } from '@/components/common/form/SubmitButton';
 import { TextField } from '@/components/common/form/TextField';
 import { Screen } from '@/components/common/Screen';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { selectAccount } from '@/store/account/accountSelectors';
 import { saveAccount } from '@/store/account/accountThunks';
@@ -37,7 +37,7 @@ export function ProfileForm({
 }: ProfileFormProps) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const account = useAppSelector(selectAccount);
   const [initialValues] = useState({ name: account?.name ?? '', trade: account?.trade ?? '' });
 

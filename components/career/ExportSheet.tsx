@@ -13,7 +13,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { useTotalsFigures } from '@/components/journal/useTotalsFigures';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useToday } from '@/hooks/useNow';
 import { CSV_KINDS, shareCareerCsv, type CsvKind } from '@/store/career/careerCsv';
 import {
@@ -37,7 +37,7 @@ interface ExportSheetProps {
 export function ExportSheet({ initialKind = 'entries', initialPeriod, onClose }: ExportSheetProps) {
   const { t } = useTranslation(['career', 'expenses']);
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const currentPeriod = getPeriod(useToday());
   const years = useAppSelector(selectCareerYears);
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);

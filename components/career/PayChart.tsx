@@ -11,8 +11,8 @@ import { Card } from '@/components/common/Card';
 import { FigureRow } from '@/components/common/FigureRow';
 import { ListRow } from '@/components/common/ListRow';
 import { colors, fontFamilies, typography } from '@/constants/theme';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useFormat } from '@/hooks/useFormat';
-import { useLanguage } from '@/hooks/useLanguage';
 
 const MONTH_COUNT = 12;
 const CHART_HEIGHT = 190;
@@ -38,7 +38,7 @@ const CHART_THEME: CartesianChartTheme = {
 export function PayChart({ months, lastPeriod }: { months: CareerMonth[]; lastPeriod: string }) {
   const { t } = useTranslation('career');
   const { formatMoney, formatMonth, formatNumber, formatPeriod } = useFormat();
-  const axisUnit = AXIS_UNITS[useLanguage()];
+  const axisUnit = AXIS_UNITS[useDisplayLanguage()];
   const [width, setWidth] = useState(0);
 
   const firstPeriod = addMonths(lastPeriod, 1 - MONTH_COUNT);

@@ -8,8 +8,8 @@ import { FigureRow } from '@/components/common/FigureRow';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ListingChips } from '@/components/listings/ListingChips';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useFormat } from '@/hooks/useFormat';
-import { useLanguage } from '@/hooks/useLanguage';
 import { formatListingTitle, formatPayRange, formatWorkDays } from '@/utils/formatListing';
 
 interface ListingCardProps {
@@ -20,7 +20,7 @@ interface ListingCardProps {
 
 export function ListingCard({ listing, caption }: ListingCardProps) {
   const { t } = useTranslation('listings');
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const { formatDate } = useFormat();
   const teamName = t('teamName', { name: listing.leaderName });
 

@@ -9,12 +9,12 @@ import { Column } from '@/components/common/Column';
 import { FigureRow } from '@/components/common/FigureRow';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { formatPayRange, formatWorkDays } from '@/utils/formatListing';
 
 export function ListingContent({ listing }: { listing: Listing }) {
   const { t } = useTranslation('listings');
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const { region, workDays, description, leaderName, memberCount, companyName } = listing;
 
   return (

@@ -11,14 +11,14 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { ListingContent } from '@/components/listings/ListingContent';
 import { ListingFooter } from '@/components/listings/ListingFooter';
 import { useAction } from '@/hooks/useAction';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useFormat } from '@/hooks/useFormat';
-import { useLanguage } from '@/hooks/useLanguage';
 import { isPermanentError } from '@/services/apiErrors';
 import { useGetListingQuery } from '@/store/listings/listingApi';
 
 export function ListingDetail({ listingId }: { listingId: string }) {
   const { t } = useTranslation('listings');
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const { formatDate } = useFormat();
   const { currentData: listing, error, isError, refetch } = useGetListingQuery(listingId);
   const [refreshListing, isRefreshing] = useAction(async () => refetch());

@@ -12,7 +12,7 @@ import { TextBox } from '@/components/common/form/TextBox';
 import { Row } from '@/components/common/Row';
 import { FilterSheet } from '@/components/listings/FilterSheet';
 import { getRegionOptions, getTradeOptions } from '@/components/listings/listingOptions';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 
 const MAX_NAMED_TRADE_COUNT = 2;
 
@@ -23,7 +23,7 @@ interface ListingFiltersProps {
 
 export function ListingFilters({ filter, onChange }: ListingFiltersProps) {
   const { t } = useTranslation('listings');
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const [openSheet, setOpenSheet] = useState<keyof ListingFilter | null>(null);
   const { trade, region } = extractTypedRegion(filter);
 

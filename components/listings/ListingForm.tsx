@@ -23,8 +23,8 @@ import {
 import { getRegionOptions, getTradeOptions } from '@/components/listings/listingOptions';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useFormat } from '@/hooks/useFormat';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { saveListing } from '@/store/listings/listingThunks';
 import { WEEKDAYS_FROM_MONDAY } from '@/utils/formatListing';
@@ -37,7 +37,7 @@ interface ListingFormProps {
 
 export function ListingForm({ project, listing }: ListingFormProps) {
   const { t } = useTranslation(['listings', 'common']);
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const { formatWeekday } = useFormat();
   const dispatch = useAppDispatch();
   const { createId } = useDeviceServices();

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useGetProjectListingQuery } from '@/store/listings/listingApi';
 import { formatListingTitle } from '@/utils/formatListing';
 
 /** Displays the listing's state to the leader, and opens its form. */
 export function RecruitingCard({ project }: { project: Project }) {
   const { t } = useTranslation(['listings', 'common']);
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const isVisible = canRecruit(project);
   const { currentData: listing, isError } = useGetProjectListingQuery(project.id, {
     skip: !isVisible,

@@ -5,12 +5,12 @@ import { listVisibleLabels } from '@/components/map/listVisibleLabels';
 import { loadMapData } from '@/components/map/loadMapData';
 import type { Viewport } from '@/components/map/mapCamera';
 import { typography } from '@/constants/theme';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 
 const LABEL_WIDTH = 140;
 
 export function MapLabels({ viewport }: { viewport: Viewport }) {
-  const language = useLanguage();
+  const language = useDisplayLanguage();
 
   return listVisibleLabels(loadMapData(), viewport, language).map(({ key, name, pixel }) => (
     <AppText

@@ -1,11 +1,11 @@
 import { createTestPhone } from '@/test/createTestPhone';
 
-import { registerPushToken, requestNotificationPermissionOnce } from './notificationThunks';
+import { sendPushToken, requestNotificationPermissionOnce } from './notificationThunks';
 
-test('registerPushToken sends nothing when remote push is unavailable', async () => {
+test('sendPushToken sends nothing when remote push is unavailable', async () => {
   const phone = await createTestPhone();
 
-  await phone.dispatch(registerPushToken());
+  await phone.dispatch(sendPushToken());
 
   expect(phone.network.findRequests('PUT', '/account/push-token')).toEqual([]);
 });

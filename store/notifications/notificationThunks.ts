@@ -4,7 +4,7 @@ import { savePreferences } from '@/store/preferences/preferencesThunks';
 import type { AppThunk } from '@/store/types';
 
 /** Resolves to false when this phone cannot receive remote push. */
-export function registerPushToken(): AppThunk<Promise<boolean>> {
+export function sendPushToken(): AppThunk<Promise<boolean>> {
   return async (_dispatch, _getState, { apiClient, deviceServices }) => {
     const devicePushToken = await deviceServices.notifications.getPushToken();
     if (devicePushToken === null) return false;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps } from '@/components/common/form/FieldFrame';
 import { SelectBox } from '@/components/common/form/SelectBox';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useDisplayLanguage } from '@/hooks/useDisplayLanguage';
 import { useFormField } from '@/hooks/useFormField';
-import { useLanguage } from '@/hooks/useLanguage';
 
 interface DateTimeFieldProps extends FieldProps {
   mode: 'date' | 'time';
@@ -27,7 +27,7 @@ export function DateTimeField({
   ...labelProps
 }: DateTimeFieldProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const language = useDisplayLanguage();
   const { DateTimePicker } = useDeviceServices();
   const { value, error, setValue, markTouched } = useFormField<string>(name);
   // Null while the picker is closed.

@@ -6,7 +6,7 @@ import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import {
-  registerPushToken,
+  sendPushToken,
   requestNotificationPermissionOnce,
 } from '@/store/notifications/notificationThunks';
 import { selectActiveProjects } from '@/store/projects/projectSelectors';
@@ -22,7 +22,7 @@ function usePushTokenRegistration(): boolean {
   async function registerIfNeeded(): Promise<void> {
     if (signInToken === null || isRegistered) return;
     // A failed request is repeated at the next reconnect or foreground.
-    const isAccepted = await dispatch(registerPushToken()).catch(() => false);
+    const isAccepted = await dispatch(sendPushToken()).catch(() => false);
     if (isAccepted) setRegisteredSignInToken(signInToken);
   }
   const handleNetworkChange = useEffectEvent((isOnline: boolean) => {
@@ -39,7 +39,7 @@ function usePushTokenRegistration(): boolean {
 }
 
 /** Sets up notifications. A failure is not shown: every pushed event also appears in the app. */
-export function usePushNotifications(): void {
+export function useNotificationSetup(): void {
   const dispatch = useAppDispatch();
   const { t } = useTranslation('common');
   const { notifications } = useDeviceServices();
