@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createTestPhone } from '@/test/createTestPhone';
 import { buildEntry } from '@/test/factories/journal';
 import { buildPhoto } from '@/test/factories/photo';
 import { buildProject } from '@/test/factories/project';
@@ -132,7 +133,12 @@ describe('Photos tab', () => {
   });
 
   test('loads the next page after a failed attempt, without further scrolling', async () => {
-    const { api } = await openFeed(Array.from({ length: 21 }, () => buildPhoto({ projectId })));
+    const photos = Array.from({ length: 21 }, () => buildPhoto({ projectId }));
+    const api = await startFakeApi({ projects: [teamProject], photos });
+    const phone = await createTestPhone({ backend: api });
+    // A completed sync would refetch the feed without Try again.
+    phone.network.holdRequests('GET', '/sync');
+    await renderApp({ phone, path: TAB_PATH });
     const [firstPhoto] = await screen.findAllByRole('button', { name: 'View photo' });
     const removeFault = api.respondWithError('GET', '/photos', 'internal_error');
     await fireEvent(firstPhoto, 'endReached');

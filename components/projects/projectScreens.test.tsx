@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectProjects } from '@/store/projects/projectSelectors';
 import { createTestPhone } from '@/test/createTestPhone';
@@ -66,9 +66,10 @@ describe('project list', () => {
     await phone.signIn();
     await renderApp({ phone, path: '/projects' });
     await screen.findByText("Couldn't load your projects");
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
 
     phone.network.setOnline(true);
-    await pressButton('Try again');
+    await fireEvent.press(retryButton);
 
     expect(await screen.findByText('한빛아파트')).toBeOnTheScreen();
   });
